@@ -1,0 +1,25 @@
+import type { Billing } from './billing/billing';
+import type { Clock, FileStore, Keychain } from './storage/services';
+
+/** Null means that iOS gave no answer. */
+export type SetupStatus = Readonly<{
+  isKeyboardAdded: boolean | null;
+  hasFullAccess: boolean | null;
+}>;
+
+export type KeyboardStatus = Readonly<{
+  getSetupStatus(): Promise<SetupStatus>;
+  openSystemSettings(): Promise<void>;
+}>;
+
+/** Everything that the container app needs from the device. An entry point passes it to `App`. */
+export type AppServices = Readonly<{
+  groupFiles: FileStore;
+  keychain: Keychain;
+  clock: Clock;
+  billing: Billing;
+  keyboardStatus: KeyboardStatus;
+  appVersion: string;
+  /** The last build number that was sold as a paid app; null when there was none. */
+  lastPaidBuildNumber: string | null;
+}>;
