@@ -12,6 +12,16 @@ export type KeyboardStatus = Readonly<{
   openSystemSettings(): Promise<void>;
 }>;
 
+/** Each `subscribe` function returns the function that unsubscribes. */
+export type Lifecycle = Readonly<{
+  /** The URL that launched the app, if one did. */
+  getLaunchUrl(): Promise<string | null>;
+  /** Reports URLs that are opened while the app runs. */
+  subscribeToUrls(listener: (url: string) => void): () => void;
+  /** Reports each return to the foreground. */
+  subscribeToActivation(listener: () => void): () => void;
+}>;
+
 /** Everything that the container app needs from the device. An entry point passes it to `App`. */
 export type AppServices = Readonly<{
   groupFiles: FileStore;
@@ -19,6 +29,7 @@ export type AppServices = Readonly<{
   clock: Clock;
   billing: Billing;
   keyboardStatus: KeyboardStatus;
+  lifecycle: Lifecycle;
   appVersion: string;
   /** The last build number that was sold as a paid app; null when there was none. */
   lastPaidBuildNumber: string | null;
