@@ -1,6 +1,6 @@
-export type ColourScheme = 'light' | 'dark';
+export type ColorScheme = 'light' | 'dark';
 
-const LIGHT_COLOURS = {
+const LIGHT_COLORS = {
   background: '#FAFAFA',
   surface: '#FFFFFF',
   surfaceVariant: '#F5F7FA',
@@ -29,10 +29,10 @@ const LIGHT_COLOURS = {
   destructiveShadow: '#8C1C26',
 };
 
-export type ColourName = keyof typeof LIGHT_COLOURS;
-export type Colours = Readonly<Record<ColourName, string>>;
+export type ColorName = keyof typeof LIGHT_COLORS;
+export type Colors = Readonly<Record<ColorName, string>>;
 
-const DARK_COLOURS: Colours = {
+const DARK_COLORS: Colors = {
   background: '#0A1522',
   surface: '#122235',
   surfaceVariant: '#182C43',
@@ -61,14 +61,14 @@ const DARK_COLOURS: Colours = {
   destructiveShadow: '#8C1C26',
 };
 
-export const COLOURS: Readonly<Record<ColourScheme, Colours>> = {
-  light: LIGHT_COLOURS,
-  dark: DARK_COLOURS,
+export const COLORS: Readonly<Record<ColorScheme, Colors>> = {
+  light: LIGHT_COLORS,
+  dark: DARK_COLORS,
 };
 
 /** The app icon's colours, which are the same in both schemes. */
-export const LOGO_COLOURS = {
-  keycap: LIGHT_COLOURS.primary,
-  letter: LIGHT_COLOURS.onPrimary,
-  edge: LIGHT_COLOURS.accent,
+export const LOGO_COLORS = {
+  keycap: LIGHT_COLORS.primary,
+  letter: LIGHT_COLORS.onPrimary,
+  edge: LIGHT_COLORS.accent,
 } as const;
