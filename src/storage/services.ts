@@ -8,6 +8,9 @@ export type FileStore = Readonly<{
   writeFile(fileName: string, contents: string, options: WriteOptions): void;
 }>;
 
+/** The keyboard's two directories. It can write `groupFiles` only with full access. */
+export type KeyboardFiles = Readonly<{ privateFiles: FileStore; groupFiles: FileStore }>;
+
 /** Items survive a reinstall. Both calls throw while the keychain is unavailable. */
 export type Keychain = Readonly<{
   /** Returns null only when the item is known not to exist. */

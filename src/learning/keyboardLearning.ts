@@ -1,0 +1,113 @@
+import * as v from 'valibot';
+
+import { hasReadFailed, readRecord, writeRecord, type RecordFile } from '../storage/records';
+import type { KeyboardFiles } from '../storage/services';
+import { applyDeletions, NO_DELETIONS, readDeletions } from './deletions';
+import { addPick, LEARNED_WORDS_FILE, type LearnedWord, type WordPick } from './learnedWords';
+
+/** The keyboard's in-memory learned words. Only `reload` and `save` perform I/O. */
+export type KeyboardLearning = Readonly<{
+  /** Applies the app's deletions, after reading the words again if their file has changed. */
+  reload(hasFullAccess: boolean): void;
+  /** The array and its entries keep their identity while they are unchanged. */
+  getWords(): readonly LearnedWord[];
+  /** Returns a function that reverts the picks; it is valid until the next change. */
+  recordPicks(picks: readonly WordPick[]): () => void;
+  hasUnsavedChanges(): boolean;
+  save(): void;
+}>;
+
+type Metadata = Readonly<{
+  /** Changes on every save, so that another keyboard process knows to read the words again. */
+  revision: string;
+  /** The latest Clear all that the saved words reflect. */
+  clearedAt: number;
+  isMirrored: boolean;
+}>;
+
+const INITIAL_METADATA: Metadata = { revision: '', clearedAt: 0, isMirrored: true };
+
+/** Written by the keyboard, in its private container only. */
+export const LEARNED_METADATA_FILE: RecordFile<Metadata> = {
+  fileName: 'learned-metadata.json',
+  version: 1,
+  schema: v.object({ revision: v.string(), clearedAt: v.number(), isMirrored: v.boolean() }),
+  excludeFromBackup: true,
+};
+
+/** `isReadOnly` protects a file that exists but could not be loaded. */
+function loadWords(
+  files: KeyboardFiles,
+): Readonly<{ words: readonly LearnedWord[]; isReadOnly: boolean }> {
+  const privateCopy = readRecord(files.privateFiles, LEARNED_WORDS_FILE);
+  if (privateCopy.status === 'valid') {
+    return { words: privateCopy.value, isReadOnly: false };
+  }
+  const mirror = readRecord(files.groupFiles, LEARNED_WORDS_FILE);
+  return {
+    words: mirror.value ?? [],
+    isReadOnly: privateCopy.status !== 'missing' || hasReadFailed(mirror),
+  };
+}
+
+export function createKeyboardLearning(
+  files: KeyboardFiles,
+  createId: () => string,
+): KeyboardLearning {
+  let words: readonly LearnedWord[] = [];
+  let loadedRevision: string | null = null;
+  let deletions = NO_DELETIONS;
+  let hasFullAccess = false;
+  let isReadOnly = true;
+  let isUnsaved = false;
+
+  function setWords(updatedWords: readonly LearnedWord[]): void {
+    isUnsaved ||= updatedWords !== words;
+    words = updatedWords;
+  }
+
+  function reload(currentFullAccess: boolean): void {
+    hasFullAccess = currentFullAccess;
+    deletions = readDeletions(files.groupFiles);
+    const storedMetadata = readRecord(files.privateFiles, LEARNED_METADATA_FILE);
+    const metadata = storedMetadata.value ?? INITIAL_METADATA;
+    if (isReadOnly || metadata.revision !== loadedRevision) {
+      ({ words, isReadOnly } = loadWords(files));
+      loadedRevision = metadata.revision;
+    }
+    // Clear all is the user's permission to replace a file that cannot be loaded.
+    const isClearPending =
+      !hasReadFailed(storedMetadata) && deletions.clearedAt > metadata.clearedAt;
+    isReadOnly &&= !isClearPending;
+    isUnsaved ||= isClearPending || (hasFullAccess && !metadata.isMirrored);
+    setWords(applyDeletions(words, deletions));
+  }
+
+  function recordPicks(picks: readonly WordPick[]): () => void {
+    const previousWords = words;
+    for (const pick of picks) {
+      // After the clock has moved backwards, an earlier Clear all must not remove a new pick.
+      const lastUsedAt = Math.max(pick.lastUsedAt, deletions.clearedAt + 1);
+      setWords(addPick(words, { ...pick, lastUsedAt }, createId));
+    }
+    return () => setWords(previousWords);
+  }
+
+  function hasUnsavedChanges(): boolean {
+    return isUnsaved && !isReadOnly;
+  }
+
+  function save(): void {
+    if (!hasUnsavedChanges() || !writeRecord(files.privateFiles, LEARNED_WORDS_FILE, words)) {
+      return;
+    }
+    const isMirrored = hasFullAccess && writeRecord(files.groupFiles, LEARNED_WORDS_FILE, words);
+    const metadata = { revision: createId(), clearedAt: deletions.clearedAt, isMirrored };
+    if (writeRecord(files.privateFiles, LEARNED_METADATA_FILE, metadata)) {
+      loadedRevision = metadata.revision;
+      isUnsaved = false;
+    }
+  }
+
+  return { reload, getWords: () => words, recordPicks, hasUnsavedChanges, save };
+}
