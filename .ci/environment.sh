@@ -1,0 +1,2 @@
+# shellcheck shell=bash
+export SWIFT_CHROOT_DIRECTORY=/var/cache/pimdai/swift-chroot
