@@ -1,3 +1,4 @@
+import type { ColorScheme } from '../theme/colors';
 import type { InputAction } from './input/types';
 
 export type KeyboardEnvironment = Readonly<{
@@ -7,7 +8,7 @@ export type KeyboardEnvironment = Readonly<{
   /** Of the screen. */
   orientation: 'portrait' | 'landscape';
   /** The system's appearance, before the theme setting is applied. */
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   /** The device's first preferred language as a BCP 47 tag, such as `th-TH`. */
   languageTag: string;
   /** `needsInputModeSwitchKey`. */
@@ -15,6 +16,17 @@ export type KeyboardEnvironment = Readonly<{
   /** The Dynamic Type multiplier; 1 at the default size. */
   fontScale: number;
 }>;
+
+/** For layouts that are built without a device to measure. */
+export const STANDARD_PHONE_ENVIRONMENT: KeyboardEnvironment = {
+  width: 390,
+  idiom: 'phone',
+  orientation: 'portrait',
+  colorScheme: 'light',
+  languageTag: 'en',
+  needsGlobeKey: true,
+  fontScale: 1,
+};
 
 /** `x` and `y` are in points from the keyboard's top-left corner. */
 export type KeyTouchEvent = Readonly<{

@@ -9,6 +9,7 @@ export type Frame = Readonly<{ x: number; y: number; width: number; height: numb
 
 /** An SF Symbols name. */
 export type IconName =
+  | 'capslock'
   | 'capslock.fill'
   | 'checkmark'
   | 'chevron.down'
@@ -122,7 +123,7 @@ export type TouchFeedback = Readonly<{
   keyContentOpacity: number;
 }>;
 
-/** A horizontally scrolling list. Each tile is as high as `frame` and as wide as its content. */
+/** A horizontally scrolling list. Each tile is as wide as its content and padding. */
 export type TileRow = Readonly<{
   frame: Frame;
   /** Space above and below the tiles, inside `frame`. Taps in it reach the tile. */
