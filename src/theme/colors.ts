@@ -65,10 +65,3 @@ export const COLORS: Readonly<Record<ColorScheme, Colors>> = {
   light: LIGHT_COLORS,
   dark: DARK_COLORS,
 };
-
-/** The app icon's colours, which are the same in both schemes. */
-export const LOGO_COLORS = {
-  keycap: LIGHT_COLORS.primary,
-  letter: LIGHT_COLORS.onPrimary,
-  edge: LIGHT_COLORS.accent,
-} as const;

@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_MAX_WIDTH, SPACING } from '../theme/metrics';
+
+/** The centred column that holds a screen's content. */
+export const COLUMN_STYLE: ViewStyle = {
+  width: '100%',
+  maxWidth: CONTENT_MAX_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.lg,
+  paddingTop: SPACING.md,
+  paddingBottom: SPACING.lg,
+};
+
+type Props = Readonly<{
+  children: ReactNode;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+}>;
+
+/** Clears the home indicator, unless the tab bar already does. */
+function useBottomPadding(): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return { paddingBottom: SPACING.lg + (hasTabBar ? 0 : bottom) };
+}
+
+/** The safe area and footer, for a screen that brings its own scrolling list. */
+export function ScreenFrame({ children, footer }: Props): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  return (
+    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      {children}
+      {footer !== undefined && <View style={[COLUMN_STYLE, bottomPadding]}>{footer}</View>}
+    </View>
+  );
+}
+
+export function Screen({ children, footer }: Props): ReactElement {
+  const bottomPadding = useBottomPadding();
+  return (
+    <ScreenFrame footer={footer}>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          COLUMN_STYLE,
+          styles.content,
+          footer === undefined && bottomPadding,
+        ]}
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BUTTON_HEIGHT, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { SectionLabel } from './SectionLabel';
+
+type Props = Readonly<{
+  title: string;
+  /** A section label above the title. */
+  overline?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}>;
+
+export function ScreenHeader({ title, overline, leading, trailing }: Props): ReactElement {
+  return (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.text}>
+        {overline !== undefined && <SectionLabel>{overline}</SectionLabel>}
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: BUTTON_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, gap: SPACING.xs },
+});

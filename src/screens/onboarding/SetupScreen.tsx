@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { BackButton } from '../../components/BackButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { usePlan } from '../../hooks/useStores';
+import { useStrings } from '../../hooks/useStrings';
+import type { StackScreenProps } from '../../navigation/routes';
+import { SetupActions } from './SetupActions';
+import { isSetupComplete, SetupSteps } from './SetupSteps';
+
+export function SetupScreen({ navigation }: StackScreenProps<'Setup'>): ReactElement {
+  const strings = useStrings();
+  const { setup } = usePlan();
+  const isComplete = isSetupComplete(setup);
+  const actions = (
+    <SetupActions
+      isComplete={isComplete}
+      nextLabel={strings.tryIt.title}
+      onNext={() => navigation.navigate('TryIt')}
+    />
+  );
+  return (
+    <Screen footer={actions}>
+      <ScreenHeader title={strings.setup.title} leading={<BackButton />} />
+      {isComplete && (
+        <Notice tone="success" icon="checkmark-circle" message={strings.setup.complete} />
+      )}
+      <SetupSteps setup={setup} />
+    </Screen>
+  );
+}
