@@ -1,16 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { InputTraits, TextDocumentProxy } from '../../src/keyboard/host';
+import { DEFAULT_TRAITS } from '../../src/keyboard/input/fieldTraits';
 import type { StartTimer } from './fakeTimers';
 import { DEFAULT_FIELD_BEHAVIOUR, truncateContext, type FieldBehaviour } from './fieldBehaviour';
 import { createFieldEdits } from './fieldEdits';
-import {
-  DEFAULT_TRAITS,
-  EMPTY_FIELD_STATE,
-  getFieldText,
-  splitAtSelection,
-  type FieldState,
-} from './fieldState';
+import { EMPTY_FIELD_STATE, getFieldText, splitAtSelection, type FieldState } from './fieldState';
 
 /** The round trip to the host process, after which a late context or callback arrives. */
 const HOST_LATENCY_MS = 20;

@@ -1,4 +1,5 @@
 import type { InputTraits } from '../../src/keyboard/host';
+import { DEFAULT_TRAITS } from '../../src/keyboard/input/fieldTraits';
 
 /**
  * The field's text is the four parts in order. The caret follows `markedText`, and at most one of
@@ -13,14 +14,6 @@ export type FieldState = Readonly<{
   /** Increases each time that another field takes the focus. */
   documentNumber: number;
 }>;
-
-export const DEFAULT_TRAITS: InputTraits = {
-  keyboardType: 'default',
-  returnKeyType: 'default',
-  keyboardAppearance: 'default',
-  textContentType: null,
-  isSecureTextEntry: false,
-};
 
 export const EMPTY_FIELD_STATE: FieldState = {
   textBefore: '',

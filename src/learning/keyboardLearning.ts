@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { hasReadFailed, readRecord, writeRecord, type RecordFile } from '../storage/records';
-import type { KeyboardFiles } from '../storage/services';
+import type { Clock, KeyboardFiles } from '../storage/services';
 import { applyDeletions, NO_DELETIONS, readDeletions } from './deletions';
-import { addPick, LEARNED_WORDS_FILE, type LearnedWord, type WordPick } from './learnedWords';
+import { addPicks, LEARNED_WORDS_FILE, type LearnedWord, type WordPick } from './learnedWords';
 
 /** The keyboard's in-memory learned words. Only `reload` and `save` perform I/O. */
 export type KeyboardLearning = Readonly<{
@@ -50,10 +50,13 @@ function loadWords(
   };
 }
 
+/** `onChange` receives the words after each call that changed them. */
 export function createKeyboardLearning(
-  files: KeyboardFiles,
+  services: KeyboardFiles & Readonly<{ clock: Clock }>,
   createId: () => string,
+  onChange: (words: readonly LearnedWord[]) => void,
 ): KeyboardLearning {
+  const { privateFiles, groupFiles, clock } = services;
   let words: readonly LearnedWord[] = [];
   let loadedRevision: string | null = null;
   let deletions = NO_DELETIONS;
@@ -61,18 +64,25 @@ export function createKeyboardLearning(
   let isReadOnly = true;
   let isUnsaved = false;
 
-  function setWords(updatedWords: readonly LearnedWord[]): void {
-    isUnsaved ||= updatedWords !== words;
-    words = updatedWords;
+  function setWords(
+    updatedWords: readonly LearnedWord[],
+    savedWords: readonly LearnedWord[] = words,
+  ): void {
+    isUnsaved ||= updatedWords !== savedWords;
+    if (updatedWords !== words) {
+      words = updatedWords;
+      onChange(words);
+    }
   }
 
   function reload(currentFullAccess: boolean): void {
     hasFullAccess = currentFullAccess;
-    deletions = readDeletions(files.groupFiles);
-    const storedMetadata = readRecord(files.privateFiles, LEARNED_METADATA_FILE);
+    deletions = readDeletions(groupFiles);
+    const storedMetadata = readRecord(privateFiles, LEARNED_METADATA_FILE);
     const metadata = storedMetadata.value ?? INITIAL_METADATA;
+    let loadedWords = words;
     if (isReadOnly || metadata.revision !== loadedRevision) {
-      ({ words, isReadOnly } = loadWords(files));
+      ({ words: loadedWords, isReadOnly } = loadWords(services));
       loadedRevision = metadata.revision;
     }
     // Clear all is the user's permission to replace a file that cannot be loaded.
@@ -80,15 +90,15 @@ export function createKeyboardLearning(
       !hasReadFailed(storedMetadata) && deletions.clearedAt > metadata.clearedAt;
     isReadOnly &&= !isClearPending;
     isUnsaved ||= isClearPending || (hasFullAccess && !metadata.isMirrored);
-    setWords(applyDeletions(words, deletions));
+    setWords(applyDeletions(loadedWords, deletions), loadedWords);
   }
 
   function recordPicks(picks: readonly WordPick[]): () => void {
     const previousWords = words;
-    for (const pick of picks) {
-      // After the clock has moved backwards, an earlier Clear all must not remove a new pick.
-      const lastUsedAt = Math.max(pick.lastUsedAt, deletions.clearedAt + 1);
-      setWords(addPick(words, { ...pick, lastUsedAt }, createId));
+    // After the clock has moved backwards, an earlier Clear all must not remove a new pick.
+    const lastUsedAt = Math.max(clock.getTimeMs(), deletions.clearedAt + 1);
+    if (picks.length > 0) {
+      setWords(addPicks(words, picks, lastUsedAt, createId));
     }
     return () => setWords(previousWords);
   }
@@ -98,12 +108,12 @@ export function createKeyboardLearning(
   }
 
   function save(): void {
-    if (!hasUnsavedChanges() || !writeRecord(files.privateFiles, LEARNED_WORDS_FILE, words)) {
+    if (!hasUnsavedChanges() || !writeRecord(privateFiles, LEARNED_WORDS_FILE, words)) {
       return;
     }
-    const isMirrored = hasFullAccess && writeRecord(files.groupFiles, LEARNED_WORDS_FILE, words);
+    const isMirrored = hasFullAccess && writeRecord(groupFiles, LEARNED_WORDS_FILE, words);
     const metadata = { revision: createId(), clearedAt: deletions.clearedAt, isMirrored };
-    if (writeRecord(files.privateFiles, LEARNED_METADATA_FILE, metadata)) {
+    if (writeRecord(privateFiles, LEARNED_METADATA_FILE, metadata)) {
       loadedRevision = metadata.revision;
       isUnsaved = false;
     }

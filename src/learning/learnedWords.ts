@@ -7,7 +7,7 @@ export const MAX_LEARNED_WORD_COUNT = 5000;
 
 export type LearnedWord = LearnedEntry & Readonly<{ id: string }>;
 
-export type WordPick = Omit<LearnedEntry, 'picks'>;
+export type WordPick = Pick<LearnedEntry, 'roman' | 'romanKey' | 'thai'>;
 
 /** Written by the keyboard. */
 export const LEARNED_WORDS_FILE: RecordFile<readonly LearnedWord[]> = {
@@ -26,29 +26,39 @@ export const LEARNED_WORDS_FILE: RecordFile<readonly LearnedWord[]> = {
   excludeFromBackup: true,
 };
 
-function findLeastRecentIndex(words: readonly LearnedWord[]): number {
-  return words.indexOf(
-    words.reduce((oldest, word) => (word.lastUsedAt < oldest.lastUsedAt ? word : oldest)),
-  );
+/** Removes the `count` least recently used words. A typed array sorts without a callback per word. */
+function removeLeastRecent(words: LearnedWord[], count: number): void {
+  const times = words.map((word) => word.lastUsedAt);
+  for (const time of new Float64Array(times).sort().subarray(0, count)) {
+    const index = times.indexOf(time);
+    times.splice(index, 1);
+    words.splice(index, 1);
+  }
 }
 
-/** Counts one pick. At the cap, a new word replaces the least recently used one. */
-export function addPick(
+/** Counts each of the distinct `picks` once. At the cap, the least recently used words make room. */
+export function addPicks(
   words: readonly LearnedWord[],
-  pick: WordPick,
+  picks: readonly WordPick[],
+  nowMs: number,
   createId: () => string,
 ): readonly LearnedWord[] {
-  const updatedWords = words.slice();
-  const index = words.findIndex(
-    (word) => word.thai === pick.thai && word.romanKey === pick.romanKey,
-  );
-  if (index >= 0) {
-    updatedWords[index] = { id: words[index].id, ...pick, picks: words[index].picks + 1 };
-    return updatedWords;
+  const pickedTexts = new Set(picks.map((pick) => pick.thai));
+  const wordsWithPickedText = words.filter((word) => pickedTexts.has(word.thai));
+  const otherWords = words.slice();
+  const pickedWords = picks.map((pick) => {
+    const known = wordsWithPickedText.find(
+      ({ thai, romanKey }) => thai === pick.thai && romanKey === pick.romanKey,
+    );
+    if (known === undefined) {
+      return { id: createId(), ...pick, picks: 1, lastUsedAt: nowMs };
+    }
+    otherWords.splice(otherWords.indexOf(known), 1);
+    return { id: known.id, ...pick, picks: known.picks + 1, lastUsedAt: nowMs };
+  });
+  const excessCount = otherWords.length + pickedWords.length - MAX_LEARNED_WORD_COUNT;
+  if (excessCount > 0) {
+    removeLeastRecent(otherWords, excessCount);
   }
-  while (updatedWords.length >= MAX_LEARNED_WORD_COUNT) {
-    updatedWords.splice(findLeastRecentIndex(updatedWords), 1);
-  }
-  updatedWords.push({ id: createId(), ...pick, picks: 1 });
-  return updatedWords;
+  return otherWords.concat(pickedWords);
 }

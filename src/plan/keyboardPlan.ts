@@ -2,8 +2,15 @@ import { readRecord, writeRecord, type RecordFile } from '../storage/records';
 import type { Clock, FileStore, KeyboardFiles, Keychain } from '../storage/services';
 import { EMPTY_ENTITLEMENT, ENTITLEMENT_CACHE_FILE, readEntitlement } from './entitlement';
 import { getPlanStatus, type PlanRecords, type PlanStatus } from './planStatus';
-import { readTrial, startOrAdvanceTrial } from './trial';
-import { createUsage, findLatestUsage, getCurrentUsage, readUsage, USAGE_FILE } from './usage';
+import { advanceTrial, isTrialOutdated, readTrial, startOrAdvanceTrial, writeTrial } from './trial';
+import {
+  createUsage,
+  DAILY_WORD_LIMIT,
+  findLatestUsage,
+  getCurrentUsage,
+  readUsage,
+  USAGE_FILE,
+} from './usage';
 
 type PlanServices = KeyboardFiles & Readonly<{ keychain: Keychain; clock: Clock }>;
 
@@ -11,7 +18,11 @@ type PlanServices = KeyboardFiles & Readonly<{ keychain: Keychain; clock: Clock 
 export type KeyboardPlan = Readonly<{
   /** Reads the records, and starts the trial on the first call with full access. */
   reload(hasFullAccess: boolean): void;
+  /** Notes the trial time that has elapsed, so that a backwards clock cannot return it. */
+  updateTrial(): void;
   getStatus(): PlanStatus;
+  /** How many more Thai words may be committed today; `Infinity` unless the plan is free. */
+  getRemainingWordCount(): number;
   /** Adds `wordCount`, which may be negative, on the free plan. Returns a function to revert it. */
   countWords(wordCount: number): () => void;
   hasUnsavedChanges(): boolean;
@@ -58,6 +69,7 @@ export function createKeyboardPlan(services: PlanServices): KeyboardPlan {
   let records: PlanRecords = { entitlement: EMPTY_ENTITLEMENT, trial: null, usage: null };
   let hasFullAccess = false;
   let isUsageUnsaved = false;
+  let isTrialUnsaved = false;
 
   function reload(currentFullAccess: boolean): void {
     const unsavedUsage = isUsageUnsaved ? records.usage : null;
@@ -68,6 +80,19 @@ export function createKeyboardPlan(services: PlanServices): KeyboardPlan {
 
   function getStatus(): PlanStatus {
     return getPlanStatus(records, hasFullAccess, services.clock.getTimeMs());
+  }
+
+  function updateTrial(): void {
+    const nowMs = services.clock.getTimeMs();
+    if (records.trial !== null && isTrialOutdated(records.trial, nowMs)) {
+      records = { ...records, trial: advanceTrial(records.trial, nowMs) };
+      isTrialUnsaved = hasFullAccess;
+    }
+  }
+
+  function getRemainingWordCount(): number {
+    const status = getStatus();
+    return status.kind === 'free' ? Math.max(0, DAILY_WORD_LIMIT - status.wordsUsed) : Infinity;
   }
 
   function setWordCount(localDate: string, wordCount: number): void {
@@ -85,11 +110,22 @@ export function createKeyboardPlan(services: PlanServices): KeyboardPlan {
   }
 
   function save(): void {
+    if (isTrialUnsaved && records.trial !== null) {
+      isTrialUnsaved = !writeTrial(services, records.trial);
+    }
     if (isUsageUnsaved && records.usage !== null) {
       const writableStores = getWritableStores(services, hasFullAccess);
       isUsageUnsaved = !updateCopies(writableStores, USAGE_FILE, records.usage);
     }
   }
 
-  return { reload, getStatus, countWords, hasUnsavedChanges: () => isUsageUnsaved, save };
+  return {
+    reload,
+    updateTrial,
+    getStatus,
+    getRemainingWordCount,
+    countWords,
+    hasUnsavedChanges: () => isUsageUnsaved || isTrialUnsaved,
+    save,
+  };
 }

@@ -43,7 +43,7 @@ export function getTrialDaysLeft(trial: Trial, nowMs: number): number {
 }
 
 /** A backwards clock moves `startedAt` back by the same amount, so the countdown continues. */
-function advanceTrial(trial: Trial, nowMs: number): Trial {
+export function advanceTrial(trial: Trial, nowMs: number): Trial {
   const rollbackMs = Math.max(0, trial.lastSeenAt - nowMs);
   return { startedAt: trial.startedAt - rollbackMs, lastSeenAt: nowMs };
 }
@@ -98,11 +98,16 @@ export function startOrAdvanceTrial(storage: TrialStorage, nowMs: number): Trial
   return advancedTrial;
 }
 
-/** For the app. Writes only when a day has elapsed or the clock has moved backwards. */
-export function recordTrialProgress(groupFiles: FileStore, trial: Trial, nowMs: number): void {
+/** True when a running trial has lost a day, or the clock has moved back, since `lastSeenAt`. */
+export function isTrialOutdated(trial: Trial, nowMs: number): boolean {
   const storedDaysLeft = getTrialDaysLeft(trial, trial.lastSeenAt);
   const hasChanged = nowMs < trial.lastSeenAt || getTrialDaysLeft(trial, nowMs) < storedDaysLeft;
-  if (storedDaysLeft > 0 && hasChanged) {
+  return storedDaysLeft > 0 && hasChanged;
+}
+
+/** For the app, which writes its own copy. */
+export function recordTrialProgress(groupFiles: FileStore, trial: Trial, nowMs: number): void {
+  if (isTrialOutdated(trial, nowMs)) {
     writeRecord(groupFiles, APP_TRIAL_FILE, advanceTrial(trial, nowMs));
   }
 }

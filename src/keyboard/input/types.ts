@@ -28,7 +28,7 @@ export type InputAction = Readonly<
 export type GlossedText = Readonly<{ text: string; gloss: string | null }>;
 
 export type InputPanel = Readonly<
-  | { kind: 'grid'; candidates: readonly GlossedText[] }
+  | { kind: 'grid'; candidates: readonly (GlossedText & Readonly<{ words: readonly string[] }>)[] }
   | {
       kind: 'segmentEditor';
       segments: readonly Readonly<{ roman: string; thai: string }>[];
@@ -49,6 +49,8 @@ export type InputSnapshot = Readonly<{
   /** The composing buffer; empty when idle. */
   rawText: string;
   candidates: readonly string[];
+  /** The words of each candidate, so that a long one can be shortened between words. */
+  candidateWords: readonly (readonly string[])[];
   /** False when Space would commit `rawText` instead, as it does at the daily limit. */
   spaceCommitsFirstCandidate: boolean;
   /** Next-word suggestions; empty while composing. */

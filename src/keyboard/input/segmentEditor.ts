@@ -1,0 +1,49 @@
+import type { Engine, Segment } from '../../engine/types';
+import { decodeWithSegments } from './composition';
+import { countUnchangedSegments, createRequest, isSameSegment } from './run';
+import type { CompositionInput, SegmentEditor } from './state';
+
+const OPTION_COUNT = 48;
+
+/** `selectedIndex` is an index into `editor.segments`. The segment itself is always an option. */
+export function selectSegment(
+  engine: Engine,
+  { run, buffer }: CompositionInput,
+  editor: Pick<SegmentEditor, 'segments' | 'chosenSegments'>,
+  selectedIndex: number,
+): SegmentEditor {
+  const segment = editor.segments[selectedIndex];
+  const ranked = engine.getSegmentOptions(createRequest(run, buffer), segment, OPTION_COUNT);
+  const isListed = ranked.some((option) => isSameSegment(option, segment));
+  return { ...editor, selectedIndex, options: isListed ? ranked : [segment, ...ranked] };
+}
+
+export function createSegmentEditor(
+  engine: Engine,
+  composition: CompositionInput,
+  segments: readonly Segment[],
+): SegmentEditor {
+  const firstChangedIndex = countUnchangedSegments(composition.run, segments);
+  return selectSegment(engine, composition, { segments, chosenSegments: [] }, firstChangedIndex);
+}
+
+/** Replaces the selected segment and decodes the rest again, keeping the user's later choices. */
+export function chooseOption(
+  engine: Engine,
+  composition: CompositionInput,
+  editor: SegmentEditor,
+  option: Segment,
+): SegmentEditor {
+  const earlierSegments = editor.segments.slice(composition.run.fixedCount, editor.selectedIndex);
+  const earlierChoices = editor.chosenSegments.filter(({ end }) => end <= option.start);
+  const laterChoices = editor.chosenSegments.filter(({ start }) => start >= option.end);
+  return {
+    ...editor,
+    segments: decodeWithSegments(engine, composition, [
+      ...earlierSegments,
+      option,
+      ...laterChoices,
+    ]),
+    chosenSegments: [...earlierChoices, option, ...laterChoices],
+  };
+}

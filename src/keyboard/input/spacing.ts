@@ -1,0 +1,31 @@
+import { joinSegments } from '../../engine/joinSegments';
+import type { Segment, TextKind } from '../../engine/types';
+
+/** Thai letters and marks, without the baht sign and the digits. */
+const THAI_LETTER_PATTERN = /^[\u0E01-\u0E3A\u0E40-\u0E4E]$/;
+const LATIN_LETTER_PATTERN = /^[A-Za-z]$/;
+
+export function isLatinLetter(character: string): boolean {
+  return LATIN_LETTER_PATTERN.test(character);
+}
+
+/** The space, if any, between `leftText` and a word of `kind`. Latin letters continue a word. */
+export function getSeparator(leftText: string, kind: TextKind, autoSpace: boolean): string {
+  const lastCharacter = leftText.slice(-1);
+  const followsThai = THAI_LETTER_PATTERN.test(lastCharacter);
+  const needsSpace =
+    kind === 'thai' ? isLatinLetter(lastCharacter) || (autoSpace && followsThai) : followsThai;
+  return needsSpace ? ' ' : '';
+}
+
+/** The text of `segments` as it is inserted after `leftText`. */
+export function formatSegments(
+  leftText: string,
+  segments: readonly Segment[],
+  autoSpace: boolean,
+): string {
+  if (segments.length === 0) {
+    return '';
+  }
+  return getSeparator(leftText, segments[0].kind, autoSpace) + joinSegments(segments, autoSpace);
+}

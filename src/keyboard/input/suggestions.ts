@@ -1,0 +1,28 @@
+import { getSeparator } from './spacing';
+import { IDLE_STATE, type InputState, type TypingContext } from './state';
+
+const SUGGESTION_COUNT = 5;
+const REPETITION_MARK = 'ๆ';
+
+export function getSuggestions({ engine, field, plan, settings }: TypingContext): string[] {
+  if (plan.getRemainingWordCount() === 0) {
+    return [];
+  }
+  // With `autoSpace` one space separates words; without it, a space ends the phrase.
+  const leftText = field.getLeftText();
+  const isWordSpace = settings.autoSpace && leftText.endsWith(' ');
+  return engine.suggestNextWords(isWordSpace ? leftText.slice(0, -1) : leftText, SUGGESTION_COUNT);
+}
+
+/** A suggestion counts as a word, but has no typed spelling to learn. */
+export function commitSuggestion(
+  { field, plan, settings }: TypingContext,
+  word: string,
+): InputState {
+  const isWord = word !== REPETITION_MARK;
+  const separator = getSeparator(field.getLeftText(), 'thai', settings.autoSpace && isWord);
+  const change = { deletedText: '', insertedText: separator + word, wordCount: isWord ? 1 : 0 };
+  field.commitText(change.insertedText);
+  const revertRecords = plan.countWords(change.wordCount);
+  return { ...IDLE_STATE, undo: { change, composition: null, revertRecords } };
+}
