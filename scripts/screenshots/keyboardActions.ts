@@ -1,0 +1,62 @@
+import type { CDPSession, Locator, Page } from 'playwright-core';
+
+type Point = Readonly<{ x: number; y: number }>;
+
+/** Accessibility labels, in English or Thai, of the keys that are not named by their character. */
+const KEY_LABELS: Readonly<Record<string, RegExp | undefined>> = {
+  ' ': /^(Space|เว้นวรรค)$/,
+  '\b': /^(Delete|ลบ)$/,
+};
+
+export function getKey(page: Page, accessibilityLabel: string | RegExp): Locator {
+  return page.getByTestId('keys').getByLabel(accessibilityLabel, { exact: true }).first();
+}
+
+/** Candidate 1 has `index` 0. The raw text before it is not counted. */
+export function getCandidate(page: Page, index: number): Locator {
+  return page
+    .getByTestId('candidate-bar')
+    .getByRole('button')
+    .nth(index + 1);
+}
+
+export async function getFieldText(page: Page): Promise<string> {
+  return (await page.getByTestId('field-text').textContent()) ?? '';
+}
+
+/** Taps keys of the visible page. A space is Space and `\b` is Backspace. */
+export async function typeOnKeyboard(page: Page, text: string): Promise<void> {
+  for (const character of text) {
+    await getKey(page, KEY_LABELS[character] ?? character).tap();
+  }
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (box === null) {
+    throw new Error(`locator is not visible: ${locator}`);
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Touches that stay down, which Playwright's own `tap` cannot do. */
+export class Touchscreen {
+  private constructor(private readonly session: CDPSession) {}
+
+  static async connect(page: Page): Promise<Touchscreen> {
+    return new Touchscreen(await page.context().newCDPSession(page));
+  }
+
+  /** `points` lists every finger that is down afterwards, in the order in which they landed. */
+  async sendTouches(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]): Promise<void> {
+    const touchPoints = points.map((point, id) => ({ ...point, id }));
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}
+
+export async function openSegmentEditor(page: Page): Promise<void> {
+  const touchscreen = await Touchscreen.connect(page);
+  await touchscreen.sendTouches('touchStart', [await getCenter(getCandidate(page, 0))]);
+  await page.getByTestId('candidate-panel').waitFor();
+  await touchscreen.sendTouches('touchEnd', []);
+}
