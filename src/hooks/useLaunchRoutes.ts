@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { readLaunchRoutes } from '../navigation/onboardingStep';
+import { readLaunchRoutes } from '../navigation/onboardingStorage';
 import type { RouteName } from '../navigation/routes';
 import { isUnlockUrl } from '../navigation/unlockUrl';
 import { type AppStores, refreshStores } from '../stores/appStores';

@@ -19,7 +19,7 @@ import { SetupScreen } from '../screens/onboarding/SetupScreen';
 import { TryItScreen } from '../screens/tryIt/TryItScreen';
 import { UnlockScreen } from '../screens/unlock/UnlockScreen';
 import { COLORS, type ColorScheme } from '../theme/colors';
-import { saveOnboardingStep } from './onboardingStep';
+import { saveOnboardingStep } from './onboardingStorage';
 import type { RouteName, StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { isUnlockUrl } from './unlockUrl';

@@ -1,0 +1,89 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { Browser } from 'playwright-core';
+
+import { openAppPage } from '../browser/appPage';
+import { type AppServer, startAppServer } from '../browser/appServer';
+import { launchChromium } from '../browser/chromium';
+import { APP_SCENARIOS } from './appScenarios';
+import { KEYBOARD_SCENARIOS } from './keyboardScenarios';
+import type { Scenario } from './scenario';
+
+const USAGE = 'Usage: npm run screenshots -- DIRECTORY [--filter PATTERN]';
+
+/** Longer than a dialog's fade and a button's pressed state. */
+const SETTLE_DELAY_MS = 350;
+
+/** One scenario for each file to write, named after it. */
+function selectScenarios(namePattern: RegExp): Scenario[] {
+  return [...APP_SCENARIOS, ...KEYBOARD_SCENARIOS]
+    .flatMap((scenario) =>
+      (scenario.colorScheme ? [scenario.colorScheme] : (['light', 'dark'] as const)).map(
+        (colorScheme) => ({
+          ...scenario,
+          colorScheme,
+          name: `${scenario.name}-${colorScheme}`,
+        }),
+      ),
+    )
+    .filter(({ name }) => namePattern.test(name));
+}
+
+async function captureScenario(
+  browser: Browser,
+  appUrl: string,
+  scenario: Scenario,
+  outputPath: string,
+): Promise<void> {
+  const { page, close } = await openAppPage(browser, appUrl, scenario);
+  try {
+    await scenario.run?.(page);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({
+      path: outputPath,
+      style: '[data-testid="menu-button"] { opacity: 0 }',
+    });
+  } finally {
+    await close();
+  }
+}
+
+async function captureScenarios(
+  scenarios: readonly Scenario[],
+  outputDirectory: string,
+): Promise<void> {
+  const browser = await launchChromium();
+  let server: AppServer | undefined;
+  try {
+    server = await startAppServer();
+    for (const scenario of scenarios) {
+      const outputPath = path.join(outputDirectory, `${scenario.name}.png`);
+      console.log(outputPath);
+      await captureScenario(browser, server.url, scenario, outputPath);
+    }
+  } finally {
+    await browser.close();
+    await server?.close();
+  }
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { filter: { type: 'string', default: '' } },
+  });
+  if (positionals.length !== 1) {
+    throw new Error(USAGE);
+  }
+  const scenarios = selectScenarios(new RegExp(values.filter));
+  if (scenarios.length === 0) {
+    throw new Error(`No scenario name matches --filter ${values.filter}`);
+  }
+  await captureScenarios(scenarios, positionals[0]);
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,3 @@
+export default async function closeSharedServer(): Promise<void> {
+  await globalThis.appServer.close();
+}
