@@ -1,4 +1,3 @@
-import { joinSegments } from '../../engine/joinSegments';
 import type { Segment } from '../../engine/types';
 import { appendRawText, applyWordLimit, diffRuns } from './commitChange';
 import {
@@ -10,7 +9,7 @@ import {
 } from './composition';
 import type { Token } from './latinToken';
 import { listPicks } from './picks';
-import { extendRun, type Run } from './run';
+import { extendRun, isSameSegment, type Run } from './run';
 import { getSeparator } from './spacing';
 import {
   IDLE_STATE,
@@ -91,7 +90,10 @@ function learnPicks(
   // The segment editor shows the whole reconversion window; a candidate, only what it changes.
   const shownSegments =
     chosenSegments.length > 0 ? segments.slice(run.fixedCount) : getChangedSegments(run, segments);
-  const isCorrected = !candidates.at(0)?.text.startsWith(joinSegments(segments, false));
+  const bestSegments = candidates.at(0)?.segments ?? [];
+  const isCorrected = segments.some(
+    (segment, index) => !isSameSegment(segment, bestSegments[index]),
+  );
   const picks = listPicks(shownSegments, chosenSegments, isCorrected);
   return learning.recordPicks(
     picks.map((pick) => ({ ...pick, romanKey: engine.normalizeRoman(pick.roman) })),
