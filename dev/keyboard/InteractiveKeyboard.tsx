@@ -21,11 +21,9 @@ export function InteractiveKeyboard({
       return;
     }
     const { touchFrame } = viewModel.geometry;
-    // A desktop window shows the simulated phone scaled to fit.
-    const scale = bounds.width / touchFrame.width;
     for (const { identifier, pageX, pageY } of event.nativeEvent.changedTouches) {
-      const x = (pageX - bounds.left) / scale;
-      const y = (pageY - bounds.top) / scale;
+      const x = pageX - bounds.left;
+      const y = pageY - bounds.top;
       // The responder also receives a second finger that lands on the candidate bar.
       if (kind !== 'touchStart' || Math.ceil(y) >= touchFrame.y) {
         keyboard.handleEvent({ kind, touchId: Number(identifier), x, y });

@@ -60,3 +60,7 @@ export async function openSegmentEditor(page: Page): Promise<void> {
   await page.getByTestId('candidate-panel').waitFor();
   await touchscreen.sendTouches('touchEnd', []);
 }
+
+export async function openGrid(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'More words' }).tap();
+}

@@ -46,7 +46,7 @@ const DARK_PRESETS: Readonly<Record<KeyColour, PresetColors>> = {
 
 /** The app's secondary text colour has too little contrast on the tinted presets. */
 const SCHEME_COLORS = {
-  light: { keyEdge: '#102A4340', secondaryText: '#3F5A75' },
+  light: { keyEdge: '#102A4340', secondaryText: '#314960' },
   dark: { keyEdge: '#00000099', secondaryText: '#C3D0DE' },
 };
 

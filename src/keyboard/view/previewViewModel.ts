@@ -2,13 +2,33 @@ import type { Language } from '../../i18n/language';
 import { DEFAULT_SETTINGS, type KeyColour } from '../../settings/settings';
 import type { ColorScheme } from '../../theme/colors';
 import { STANDARD_PHONE_ENVIRONMENT } from '../events';
+import type { InputSnapshot } from '../input/types';
 import { INITIAL_KEY_STATE } from '../layout/keyState';
 import { ViewBuilder } from './viewBuilder';
 import type { KeyboardViewModel } from './viewModel';
 
-/** The app has no lexicon, so the preview shows a fixed composition. */
-const SAMPLE_RAW_TEXT = 'sabai';
 const SAMPLE_CANDIDATES = ['สบาย', 'สไบ', 'สบายดี'];
+
+/** The app has no lexicon, so the preview shows a fixed composition. */
+export const SAMPLE_SNAPSHOT: InputSnapshot = {
+  settings: DEFAULT_SETTINGS,
+  traits: {
+    keyboardType: 'default',
+    returnKeyType: 'default',
+    keyboardAppearance: 'default',
+    textContentType: null,
+    isSecureTextEntry: false,
+  },
+  mode: 'thai',
+  rawText: 'sabai',
+  candidates: SAMPLE_CANDIDATES,
+  candidateWords: SAMPLE_CANDIDATES.map((candidate) => [candidate]),
+  spaceCommitsFirstCandidate: true,
+  suggestions: [],
+  panel: null,
+  banner: null,
+  notice: null,
+};
 
 /** The keyboard of a standard phone in the middle of a word, for the preview in Settings. */
 export function createPreviewViewModel(
@@ -21,24 +41,6 @@ export function createPreviewViewModel(
     hasNoticeStrip: false,
     keyState: INITIAL_KEY_STATE,
     touchState: { pressedKey: null, heldShiftKey: null, isMovingCaret: false },
-    snapshot: {
-      settings: { ...DEFAULT_SETTINGS, keyColour },
-      traits: {
-        keyboardType: 'default',
-        returnKeyType: 'default',
-        keyboardAppearance: 'default',
-        textContentType: null,
-        isSecureTextEntry: false,
-      },
-      mode: 'thai',
-      rawText: SAMPLE_RAW_TEXT,
-      candidates: SAMPLE_CANDIDATES,
-      candidateWords: SAMPLE_CANDIDATES.map((candidate) => [candidate]),
-      spaceCommitsFirstCandidate: true,
-      suggestions: [],
-      panel: null,
-      banner: null,
-      notice: null,
-    },
+    snapshot: { ...SAMPLE_SNAPSHOT, settings: { ...DEFAULT_SETTINGS, keyColour } },
   });
 }

@@ -106,7 +106,6 @@ function createBarStyles(
   'rawText' | 'candidate' | 'highlightedCandidate' | 'gridToggle' | 'banner' | 'notice'
 > {
   const { flat, highlighted } = createBaseStyles(palette, metrics);
-  const { fillColor, pressedFillColor, textColor } = highlighted;
   const secondary: TileStyle = { ...flat, textColor: palette.secondaryText, fontWeight: 'medium' };
   return {
     rawText: {
@@ -117,7 +116,12 @@ function createBarStyles(
       dividerHeight: 22,
     },
     candidate: flat,
-    highlightedCandidate: { ...flat, fillColor, pressedFillColor, textColor, fontWeight: 'medium' },
+    highlightedCandidate: {
+      ...highlighted,
+      cornerRadius: flat.cornerRadius,
+      paddingX: flat.paddingX,
+      fontWeight: 'medium',
+    },
     gridToggle: { ...secondary, iconSize: 16, paddingX: 0 },
     banner: {
       ...flat,

@@ -1,0 +1,92 @@
+import { KEYBOARD_TEXT } from '../../i18n/keyboardText';
+import { STANDARD_PHONE_ENVIRONMENT } from '../events';
+import type { InputSnapshot } from '../input/types';
+import { selectMetrics } from '../layout/metrics';
+import { createRegions } from '../layout/regions';
+import { createCandidateBar } from './candidateBar';
+import { SAMPLE_SNAPSHOT } from './previewViewModel';
+
+const METRICS = selectMetrics(STANDARD_PHONE_ENVIRONMENT);
+const IDLE = { rawText: '', candidates: [], candidateWords: [] };
+const AT_LIMIT = {
+  rawText: 'recieve',
+  candidates: ['receive'],
+  candidateWords: [['receive']],
+  spaceCommitsFirstCandidate: false,
+  banner: 'limitReached',
+} as const;
+
+function createBar(overrides: Partial<InputSnapshot>) {
+  const regions = createRegions(METRICS, overrides.notice === 'fullAccess');
+  return createCandidateBar(
+    { ...SAMPLE_SNAPSHOT, ...overrides },
+    METRICS,
+    regions,
+    KEYBOARD_TEXT.en,
+  );
+}
+
+test('the raw text precedes the candidates, of which the first is highlighted', () => {
+  expect(createBar({}).row.tiles.map(({ label, styleName }) => [label, styleName])).toEqual([
+    ['sabai', 'rawText'],
+    ['สบาย', 'highlightedCandidate'],
+    ['สไบ', 'candidate'],
+    ['สบายดี', 'candidate'],
+  ]);
+});
+
+test('long raw text shows its end', () => {
+  expect(createBar({ rawText: 'sawatdeekrap' }).row.tiles[0].label).toBe('…deekrap');
+});
+
+test('VoiceOver reads the whole of a shortened candidate', () => {
+  const words = ['พรุ่งนี้', 'ไป', 'เที่ยว', 'เชียงใหม่', 'กัน', 'ไหม'];
+
+  const [, tile] = createBar({ candidates: [words.join('')], candidateWords: [words] }).row.tiles;
+
+  expect(tile).toMatchObject({ label: '…เชียงใหม่กันไหม', accessibilityLabel: words.join('') });
+});
+
+test('an idle bar has next-word suggestions and no grid toggle', () => {
+  const { row, accessories } = createBar({ ...IDLE, suggestions: ['ครับ'] });
+
+  expect(row.tiles).toMatchObject([
+    { label: 'ครับ', action: { kind: 'selectSuggestion', index: 0 } },
+  ]);
+  expect(accessories).toEqual([]);
+});
+
+test('the limit banner opens the app', () => {
+  expect(createBar(AT_LIMIT).accessories[0].tile).toMatchObject({
+    label: "Today's 20 free Thai words are used. Unlock in the app.",
+    action: { kind: 'pressLimitBanner' },
+  });
+});
+
+test('the raw text and English guess stay beside the banner', () => {
+  const { row, accessories } = createBar(AT_LIMIT);
+
+  expect(row.tiles.map((tile) => tile.label)).toEqual(['recieve', 'receive']);
+  expect(row.frame.x + row.frame.width).toBeLessThanOrEqual(accessories[0].frame.x);
+});
+
+test('a candidate that Space would not commit is not highlighted', () => {
+  expect(createBar(AT_LIMIT).row.tiles[1].styleName).toBe('candidate');
+});
+
+test('the full-access notice is above the candidates', () => {
+  const { row, accessories } = createBar({ notice: 'fullAccess' });
+  const { tile, frame } = accessories.at(-1)!;
+
+  expect(tile.label).toBe('Turn on full access to use your free week.');
+  expect(frame.y + frame.height).toBe(row.frame.y);
+});
+
+test('the dictionary notice fills the empty bar', () => {
+  expect(createBar({ ...IDLE, notice: 'dictionaryUnavailable' }).accessories).toMatchObject([
+    {
+      tile: { label: 'Thai dictionary unavailable – reopen the app' },
+      frame: { y: 0, height: 54 },
+    },
+  ]);
+});
