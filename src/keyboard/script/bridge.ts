@@ -6,6 +6,11 @@ import { createGroupFileStore, createKeychain } from './storageFunctions';
 
 type Bridge = Readonly<{ host: KeyboardHost }> & Omit<ScriptFunctions, 'handleEvent'>;
 
+function parseInputTraits(traitsJson: string): InputTraits {
+  // Swift's encoder omits a nil field.
+  return { textContentType: null, ...JSON.parse(traitsJson) };
+}
+
 function createProxy(functions: HostFunctions): TextDocumentProxy {
   return {
     insertText: functions.insertText,
@@ -16,7 +21,7 @@ function createProxy(functions: HostFunctions): TextDocumentProxy {
     getContextAfterInput: functions.getContextAfterInput,
     adjustTextPosition: functions.adjustTextPosition,
     getDocumentIdentifier: functions.getDocumentIdentifier,
-    getInputTraits: () => JSON.parse(functions.getInputTraits()) as InputTraits,
+    getInputTraits: () => parseInputTraits(functions.getInputTraits()),
   };
 }
 
