@@ -18,7 +18,8 @@ type MarkedTextCommit = Readonly<{
 /** A truncated context can also be unchanged because the final text repeats its end. */
 function wasCommitDiscarded(context: string, commit: MarkedTextCommit): boolean {
   const { finalText, leftText, baseContext } = commit;
-  const mayBeTruncated = leftText !== baseContext || finalText.includes(' ');
+  const mayStartAfterSpace = finalText.includes(' ') && !context.includes(' ');
+  const mayBeTruncated = leftText !== baseContext || mayStartAfterSpace;
   return context === baseContext && !(mayBeTruncated && (context + finalText).endsWith(context));
 }
 

@@ -12,16 +12,29 @@ export function getChangedSegments(run: Run, segments: readonly Segment[]): read
   return segments.slice(countUnchangedSegments(run, segments));
 }
 
+/** True when `candidate` replaces committed Thai words without increasing their number. */
 function isFreeReconversion(run: Run, { segments }: Candidate): boolean {
-  const changesRun = countUnchangedSegments(run, segments) < run.segments.length;
-  return changesRun && countAddedWords(run, segments) <= 0;
+  const replacedSegments = run.segments.slice(countUnchangedSegments(run, segments));
+  return (
+    replacedSegments.some(({ kind }) => kind === 'thai') && countAddedWords(run, segments) <= 0
+  );
 }
 
-function isEnglishAlternative({ run, buffer }: CompositionInput, candidate: Candidate): boolean {
-  const segments = getChangedSegments(run, candidate.segments);
-  return (
-    segments.every(({ kind }) => kind === 'english') && joinSegments(segments, false) !== buffer
-  );
+/** English readings of the buffer, other than its raw text, after the run's words as they are. */
+function listEnglishAlternatives(
+  { run, buffer }: CompositionInput,
+  candidates: readonly Candidate[],
+): Candidate[] {
+  const alternativesByText = new Map<string, Candidate>();
+  for (const candidate of candidates.filter(({ kind }) => kind === 'english')) {
+    const bufferSegments = candidate.segments.filter(({ end }) => end > run.input.length);
+    if (bufferSegments[0].start === run.input.length && bufferSegments[0].thai !== buffer) {
+      const segments = [...run.segments, ...bufferSegments];
+      const text = joinSegments(segments, false);
+      alternativesByText.set(text, { ...candidate, text, segments });
+    }
+  }
+  return [...alternativesByText.values()];
 }
 
 /** At the daily limit, keeps English alternatives and a best reading that adds no Thai word. */
@@ -35,11 +48,9 @@ export function decodeComposition(
   const ranked = engine.getCandidates(createRequest(run, buffer), options);
   const isAtLimit = plan.getRemainingWordCount() === 0;
   const isBestAllowed = !isAtLimit || isFreeReconversion(run, ranked[0]);
+  const keptCount = isBestAllowed ? 1 : 0;
   const candidates = isAtLimit
-    ? ranked.filter(
-        (candidate, index) =>
-          (index === 0 && isBestAllowed) || isEnglishAlternative(input, candidate),
-      )
+    ? [...ranked.slice(0, keptCount), ...listEnglishAlternatives(input, ranked.slice(keptCount))]
     : ranked;
   const isLatinToken = token !== null && endsInLatinToken(token.typedText + buffer);
   const spaceCommitsFirstCandidate = isBestAllowed && !isLatinToken;
