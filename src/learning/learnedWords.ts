@@ -9,31 +9,36 @@ export type LearnedWord = LearnedEntry & Readonly<{ id: string }>;
 
 export type WordPick = Pick<LearnedEntry, 'roman' | 'romanKey' | 'thai'>;
 
+/** Without a JIT, `v.object` on 5,000 words would take half of the keyboard's load budget. */
+function isLearnedWord(input: unknown): boolean {
+  const word: Partial<Record<keyof LearnedWord, unknown>> = input ?? {};
+  return (
+    typeof word.id === 'string' &&
+    typeof word.roman === 'string' &&
+    typeof word.romanKey === 'string' &&
+    typeof word.thai === 'string' &&
+    typeof word.lastUsedAt === 'number' &&
+    typeof word.picks === 'number' &&
+    word.picks >= 1
+  );
+}
+
 /** Written by the keyboard. */
 export const LEARNED_WORDS_FILE: RecordFile<readonly LearnedWord[]> = {
   fileName: 'learned-words.json',
   version: 1,
-  schema: v.array(
-    v.object({
-      id: v.string(),
-      roman: v.string(),
-      romanKey: v.string(),
-      thai: v.string(),
-      picks: v.pipe(v.number(), v.minValue(1)),
-      lastUsedAt: v.number(),
-    }),
-  ),
+  schema: v.array(v.custom<LearnedWord>(isLearnedWord)),
   excludeFromBackup: true,
 };
 
-/** Removes the `count` least recently used words. A typed array sorts without a callback per word. */
-function removeLeastRecent(words: LearnedWord[], count: number): void {
-  const times = words.map((word) => word.lastUsedAt);
-  for (const time of new Float64Array(times).sort().subarray(0, count)) {
-    const index = times.indexOf(time);
-    times.splice(index, 1);
-    words.splice(index, 1);
+function removeLeastRecent(words: LearnedWord[]): void {
+  let leastRecent = words[0];
+  for (const word of words) {
+    if (word.lastUsedAt < leastRecent.lastUsedAt) {
+      leastRecent = word;
+    }
   }
+  words.splice(words.indexOf(leastRecent), 1);
 }
 
 /** Counts each of the distinct `picks` once. At the cap, the least recently used words make room. */
@@ -56,9 +61,8 @@ export function addPicks(
     otherWords.splice(otherWords.indexOf(known), 1);
     return { id: known.id, ...pick, picks: known.picks + 1, lastUsedAt: nowMs };
   });
-  const excessCount = otherWords.length + pickedWords.length - MAX_LEARNED_WORD_COUNT;
-  if (excessCount > 0) {
-    removeLeastRecent(otherWords, excessCount);
+  while (otherWords.length + pickedWords.length > MAX_LEARNED_WORD_COUNT) {
+    removeLeastRecent(otherWords);
   }
   return otherWords.concat(pickedWords);
 }

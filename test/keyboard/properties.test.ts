@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDeletionLength } from '../../dev/fakes/fieldBehaviour';
 import type { InputSnapshot } from '../../src/keyboard/input/types';

@@ -1,6 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { FieldBehaviour } from '../../dev/fakes/fieldBehaviour';
+import { MarkerText } from '../../scripts/data/vocabulary';
 import type { InputAction } from '../../src/keyboard/input/types';
 import { DAY_MS } from '../../src/plan/trial';
 import { buildLexicon } from './lexicon';
@@ -23,7 +24,7 @@ const ENTRIES = SPELLINGS.flatMap((roman) =>
 /** Strong bigrams make reconversion frequent. ๆ is ruled out, since it hides its letters. */
 export const REVERSIBLE_LEXICON = buildLexicon({
   entries: ENTRIES,
-  bigrams: ENTRIES.flatMap(({ thai: prevThai }, index) => [
+  bigrams: [...ENTRIES, { thai: MarkerText.userWord }].flatMap(({ thai: prevThai }, index) => [
     { prevThai, thai: ENTRIES[(7 * index + 1) % ENTRIES.length].thai, logProb: -4.5 },
     { prevThai, thai: 'ๆ', logProb: -60 },
   ]),
