@@ -56,7 +56,11 @@ export function SimulatedKeyboardDock(props: SimulatedKeyboardDockProps): ReactE
 
   return (
     <SimulatedKeyboardContext value={keyboard}>
-      <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.fill}>
+      <View
+        onLayout={(event) => setSize(event.nativeEvent.layout)}
+        style={styles.fill}
+        testID="keyboard-dock"
+      >
         <View style={styles.fill}>{children}</View>
         {viewModel !== null &&
           (isFloating ? (

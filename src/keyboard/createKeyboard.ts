@@ -90,6 +90,15 @@ export function createKeyboard(host: KeyboardHost): Keyboard {
     }
   }
 
+  function pressTile(action: InputAction): void {
+    playHaptic();
+    session.handleAction(action);
+    // A panel hides the keys, so a finger that is still on one may never be reported as lifted.
+    if (session.getSnapshot().panel !== null) {
+      touchTracker.cancelTouches();
+    }
+  }
+
   function applyEvent(event: KeyboardEvent): void {
     switch (event.kind) {
       case 'appear':
@@ -105,8 +114,7 @@ export function createKeyboard(host: KeyboardHost): Keyboard {
       case 'activateKey':
         return activateKey(event.keyIndex);
       case 'performAction':
-        playHaptic();
-        return session.handleAction(event.action);
+        return pressTile(event.action);
       default:
         return touchTracker.handleTouch(event);
     }

@@ -2,6 +2,7 @@ import type { Language } from '../../i18n/language';
 import { DEFAULT_SETTINGS, type KeyColour } from '../../settings/settings';
 import type { ColorScheme } from '../../theme/colors';
 import { STANDARD_PHONE_ENVIRONMENT } from '../events';
+import { DEFAULT_TRAITS } from '../input/fieldTraits';
 import type { InputSnapshot } from '../input/types';
 import { INITIAL_KEY_STATE } from '../layout/keyState';
 import { ViewBuilder } from './viewBuilder';
@@ -12,13 +13,7 @@ const SAMPLE_CANDIDATES = ['สบาย', 'สไบ', 'สบายดี'];
 /** The app has no lexicon, so the preview shows a fixed composition. */
 export const SAMPLE_SNAPSHOT: InputSnapshot = {
   settings: DEFAULT_SETTINGS,
-  traits: {
-    keyboardType: 'default',
-    returnKeyType: 'default',
-    keyboardAppearance: 'default',
-    textContentType: null,
-    isSecureTextEntry: false,
-  },
+  traits: DEFAULT_TRAITS,
   mode: 'thai',
   rawText: 'sabai',
   candidates: SAMPLE_CANDIDATES,

@@ -122,6 +122,7 @@ export class ViewBuilder {
         display,
         snapshot.rawText,
         snapshot.candidates,
+        snapshot.candidateWords,
         snapshot.spaceCommitsFirstCandidate,
         snapshot.suggestions,
         snapshot.panel,
