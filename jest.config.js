@@ -12,7 +12,8 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold Babel cache, the first component test also compiles most of React Native.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,
@@ -25,6 +26,12 @@ module.exports = {
       displayName: 'components',
       preset: 'jest-expo/ios',
       testMatch: ['**/*.test.tsx'],
+      // Metro bundles the sources. In the CommonJS build, Babel cannot find the gestures' worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     },

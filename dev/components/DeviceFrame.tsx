@@ -74,6 +74,7 @@ export function DeviceFrame({ clock, onToggleMenu, children }: Props): ReactElem
         <Pressable
           role="button"
           aria-label={MENU_LABEL}
+          testID="menu-button"
           onPress={onToggleMenu}
           style={styles.menuButton}
         >

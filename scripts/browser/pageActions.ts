@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { getCenter, Touchscreen } from '../screenshots/keyboardActions';
+
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_STEP_WIDTH = 16;
 
@@ -17,16 +19,11 @@ export function findVisibleText(page: Page, text: string): Locator {
 }
 
 export async function swipeLeft(locator: Locator): Promise<void> {
-  const bounds = await locator.boundingBox();
-  if (bounds === null) {
-    throw new Error(`Cannot swipe ${locator}: it is not visible`);
+  const { x, y } = await getCenter(locator);
+  const touchscreen = await Touchscreen.connect(locator.page());
+  await touchscreen.sendTouches('touchStart', [{ x, y }]);
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
+    await touchscreen.sendTouches('touchMove', [{ x: x - step * SWIPE_STEP_WIDTH, y }]);
   }
-  const session = await locator.page().context().newCDPSession(locator.page());
-  const y = bounds.y + bounds.height / 2;
-  for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
-    const x = bounds.x + bounds.width * 0.75 - step * SWIPE_STEP_WIDTH;
-    const type = step === 0 ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await touchscreen.sendTouches('touchEnd', []);
 }

@@ -1,3 +1,4 @@
+/** Usage: npm run screenshots -- DIRECTORY [--filter PATTERN] */
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -6,11 +7,10 @@ import type { Browser } from 'playwright-core';
 import { openAppPage } from '../browser/appPage';
 import { type AppServer, startAppServer } from '../browser/appServer';
 import { launchChromium } from '../browser/chromium';
+import { getPathArgument, runCommand } from '../runCommand';
 import { APP_SCENARIOS } from './appScenarios';
 import { KEYBOARD_SCENARIOS } from './keyboardScenarios';
 import type { Scenario } from './scenario';
-
-const USAGE = 'Usage: npm run screenshots -- DIRECTORY [--filter PATTERN]';
 
 /** Longer than a dialog's fade and a button's pressed state. */
 const SETTLE_DELAY_MS = 350;
@@ -73,17 +73,12 @@ async function main(): Promise<void> {
     allowPositionals: true,
     options: { filter: { type: 'string', default: '' } },
   });
-  if (positionals.length !== 1) {
-    throw new Error(USAGE);
-  }
+  const outputDirectory = getPathArgument(positionals, 'DIRECTORY');
   const scenarios = selectScenarios(new RegExp(values.filter));
   if (scenarios.length === 0) {
     throw new Error(`No scenario name matches --filter ${values.filter}`);
   }
-  await captureScenarios(scenarios, positionals[0]);
+  await captureScenarios(scenarios, outputDirectory);
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(main);

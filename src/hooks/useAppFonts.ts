@@ -8,6 +8,7 @@ import { NotoSansThaiLooped_500Medium } from '@expo-google-fonts/noto-sans-thai-
 import { NotoSansThaiLooped_600SemiBold } from '@expo-google-fonts/noto-sans-thai-looped/600SemiBold';
 import { NotoSansThaiLooped_700Bold } from '@expo-google-fonts/noto-sans-thai-looped/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 
 const FONT_ASSETS = {
@@ -21,6 +22,7 @@ const FONT_ASSETS = {
   NotoSansThaiLooped_600SemiBold,
   NotoSansThaiLooped_700Bold,
   ...Ionicons.font,
+  ...MaterialCommunityIcons.font,
 };
 
 /** Returns true once loading has ended. After a failure, text falls back to the system font. */

@@ -18,7 +18,7 @@ export const THAI_FONTS = {
 } as const;
 
 /** The smallest line height, as a multiple of the font size, that leaves น้ำ, ที่ and ปู่ unclipped. */
-const THAI_LINE_HEIGHT_RATIO = 1.55;
+export const THAI_LINE_HEIGHT_RATIO = 1.55;
 
 /** The Thai block without ฿, which Inter has. */
 const THAI_CHARACTER_PATTERN = /[\u0E01-\u0E3A\u0E40-\u0E5B]/;

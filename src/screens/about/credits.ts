@@ -56,6 +56,7 @@ export const CREDIT_SECTIONS: readonly CreditSection[] = [
       { name: 'Inter', authors: 'The Inter Project Authors', licence: 'OFL-1.1' },
       { name: 'Noto Sans Thai Looped', authors: 'The Noto Project Authors', licence: 'OFL-1.1' },
       { name: 'Ionicons', authors: 'Ionic', licence: 'MIT' },
+      { name: 'Material Design Icons', authors: 'Pictogrammers', licence: 'Apache-2.0' },
     ],
   },
 ];

@@ -1,5 +1,5 @@
 import { type ReactElement, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { KeyboardPreview } from '../../components/keyboard/KeyboardPreview';
@@ -28,11 +28,13 @@ function AppearanceSection({ settings, onChange }: SectionProps): ReactElement {
   const strings = useStrings().settings;
   return (
     <Card style={styles.appearance}>
-      <KeyboardPreview
-        colorScheme={colorScheme}
-        keyColour={settings.keyColour}
-        language={language}
-      />
+      <View style={styles.preview}>
+        <KeyboardPreview
+          colorScheme={colorScheme}
+          keyColour={settings.keyColour}
+          language={language}
+        />
+      </View>
       <SegmentedControl
         label={strings.theme}
         values={THEME_SETTINGS}
@@ -112,5 +114,6 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
 }
 
 const styles = StyleSheet.create({
+  preview: { width: '100%', maxWidth: 440, alignSelf: 'center' },
   appearance: { gap: SPACING.md, padding: SPACING.panel, paddingBottom: SPACING.card },
 });

@@ -46,7 +46,7 @@ export function PurchaseControls(): ReactElement {
           label={activeOperation === 'buy' ? strings.purchasing : strings.buy}
           isBusy={activeOperation === 'buy'}
           isDisabled={isDisabled}
-          onPress={() => runOperation('buy')}
+          onPress={() => void runOperation('buy')}
         />
       </Card>
       <ButtonRow>
@@ -58,7 +58,7 @@ export function PurchaseControls(): ReactElement {
             isCompact
             isBusy={activeOperation === operation}
             isDisabled={isDisabled}
-            onPress={() => runOperation(operation)}
+            onPress={() => void runOperation(operation)}
           />
         ))}
       </ButtonRow>
