@@ -1,0 +1,75 @@
+import { findEnglishCorrection, findEnglishWordId } from '../englishWords';
+import { Slot } from '../lexicon/format';
+import { getWordText } from '../lexicon/words';
+import { endPhrase } from '../search/decoder';
+import { appendWord, findWordAfter, type Hypothesis, type Model } from '../search/hypothesis';
+import { createWordMatch, type WordMatch } from '../search/wordMatch';
+import type { DecodeRequest } from '../types';
+import { getTypoCost } from '../typos';
+
+/** Every shorter buffer is within two edits of "a" and "I". */
+const MIN_GUESS_LENGTH = 3;
+
+function copyLetterCase(word: string, typed: string): string {
+  if (typed === typed.toUpperCase()) {
+    return word.toUpperCase();
+  }
+  return /^[A-Z]/.test(typed) ? word[0].toUpperCase() + word.slice(1) : word;
+}
+
+/** Reads the whole buffer as `match`, after the best words that end where the buffer starts. */
+function replaceBuffer(
+  model: Model,
+  readings: readonly Hypothesis[],
+  { input, fixedSegments }: Required<DecodeRequest>,
+  match: WordMatch,
+): Hypothesis | null {
+  if (fixedSegments.some((segment) => segment.end > match.start)) {
+    return null;
+  }
+  for (const reading of readings) {
+    const firstWord = findWordAfter(reading, match.start);
+    if (firstWord.previous !== null && firstWord.match.start === match.start) {
+      return endPhrase(model.lexicon, appendWord(model, firstWord.previous, match, input));
+    }
+  }
+  return null;
+}
+
+/** The buffer as a misspelled English word, scored like any mistyped word. */
+export function findEnglishGuess(
+  model: Model,
+  readings: readonly Hypothesis[],
+  request: Required<DecodeRequest>,
+): Hypothesis | null {
+  const buffer = request.input.slice(request.bufferStart);
+  if (buffer.length < MIN_GUESS_LENGTH) {
+    return null;
+  }
+  const correction = findEnglishCorrection(model.lexicon, buffer.toLowerCase());
+  if (correction === null) {
+    return null;
+  }
+  const { wordId, halfEdits } = correction;
+  const text = copyLetterCase(getWordText(model.lexicon, wordId), buffer);
+  const match = createWordMatch(wordId, request.bufferStart, getTypoCost(halfEdits), text);
+  return replaceBuffer(model, readings, request, match);
+}
+
+/** The best reading with its last word in Latin script, when that is a loanword typed in English. */
+export function findLatinLoanword(
+  model: Model,
+  best: Hypothesis,
+  input: string,
+): Hypothesis | null {
+  const { previous, match } = best;
+  if (previous === null || match.prefix?.slot !== Slot.explicitLetter || match.isCompletion) {
+    return null;
+  }
+  const wordId = findEnglishWordId(model.lexicon, input.slice(match.start).toLowerCase());
+  if (wordId === null) {
+    return null;
+  }
+  const latinMatch = createWordMatch(wordId, match.start, 0);
+  return endPhrase(model.lexicon, appendWord(model, previous, latinMatch, input));
+}

@@ -1,0 +1,39 @@
+/**
+ * Women end a statement with ค่ะ and a question with คะ. Both are typed `ka`, and the question word
+ * can be too far back for a bigram to see, so each hypothesis tracks whether its clause asks.
+ */
+const QUESTION_WORD_PATTERN =
+  /^(กี่|ทำไม|ใคร$|ไร$|ไง$|ป่าว$|ป่ะ$|ไหม$|มั้ย$|เหรอ$|หรอ$|หรือ$)|(ไหน|อะไร|ไหร่|เท่าไร|เมื่อไร|อย่างไร|ยังไง|ใช่ไหม|ได้ไหม|(หรือ|รึ)(เปล่า|ยัง))$/;
+const CLAUSE_END_WORDS = new Set(['ค่ะ', 'คะ', 'นะคะ', 'ครับ', 'คับ']);
+/** After a question word, these make it indefinite: อะไรก็ได้ is "anything". */
+const INDEFINITE_WORDS = new Set(['ก็', 'ก็ได้', 'เลย']);
+/** Before a question word, so does a negation: ไม่ได้ไปไหน is "went nowhere". */
+const NEGATION_PREFIX = 'ไม่';
+
+const MISMATCHED_PARTICLE_COST = 150;
+
+export type ClauseType = 'statement' | 'negation' | 'question';
+
+export function getClauseTypeAfter(clauseType: ClauseType, thai: string): ClauseType {
+  if (CLAUSE_END_WORDS.has(thai) || INDEFINITE_WORDS.has(thai)) {
+    return 'statement';
+  }
+  if (clauseType !== 'statement') {
+    return clauseType;
+  }
+  if (thai.startsWith(NEGATION_PREFIX)) {
+    return 'negation';
+  }
+  return QUESTION_WORD_PATTERN.test(thai) ? 'question' : 'statement';
+}
+
+/** Moves probability between the two particles in a question. Zero for every other word. */
+export function getParticleCost(clauseType: ClauseType, thai: string): number {
+  if (clauseType !== 'question') {
+    return 0;
+  }
+  if (thai === 'คะ') {
+    return -MISMATCHED_PARTICLE_COST / 2;
+  }
+  return thai === 'ค่ะ' ? MISMATCHED_PARTICLE_COST : 0;
+}

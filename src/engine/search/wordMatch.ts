@@ -1,0 +1,113 @@
+import { Slot } from '../lexicon/format';
+import type { Lexicon } from '../lexicon/readLexicon';
+import { MAX_STRING_LENGTH } from '../lexicon/words';
+import { getAllowedHalfEdits } from '../typos';
+import type { Prefix } from './prefixBeam';
+import type { PrefixColumn } from './prefixColumn';
+
+/** A word that the letters from `start` to the end of a column can stand for, without context. */
+export type WordMatch = Readonly<{
+  wordId: number;
+  start: number;
+  /** Cost of the typed letters, given the word. */
+  spellingCost: number;
+  /** The phonemes that were spelled; null for a word that does not come from the trie. */
+  prefix: Prefix | null;
+  /** Overrides the lexicon's text. */
+  thai: string | null;
+  /** The word is half typed, so only a Space or the end of the input may follow. */
+  isCompletion: boolean;
+}>;
+
+const COMPLETION_COST = 600;
+const MAX_COMPLETION_COUNT = 5;
+
+export function createWordMatch(
+  wordId: number,
+  start: number,
+  spellingCost: number,
+  thai: string | null = null,
+): WordMatch {
+  return { wordId, start, spellingCost, prefix: null, thai, isCompletion: false };
+}
+
+/** Offsets of the input at which the word's syllables start. */
+export function listSyllableStarts(match: WordMatch): number[] {
+  const starts = [match.start];
+  for (let prefix = match.prefix?.previous; prefix?.previous; prefix = prefix.previous) {
+    if (prefix.slot === Slot.onset) {
+      starts.push(match.start + prefix.keyLength);
+    }
+  }
+  return starts;
+}
+
+function createEntryMatch(
+  lexicon: Lexicon,
+  prefix: Prefix,
+  entry: number,
+  isCompletion: boolean,
+): WordMatch {
+  const completionCost = isCompletion ? COMPLETION_COST : 0;
+  return {
+    wordId: lexicon.entryWord[entry],
+    start: prefix.start,
+    spellingCost: prefix.spellingCost + lexicon.entryCost[entry] + completionCost,
+    prefix,
+    thai: null,
+    isCompletion,
+  };
+}
+
+function getEntryTotalCost(lexicon: Lexicon, entry: number): number {
+  return lexicon.entryCost[entry] + lexicon.wordCost[lexicon.entryWord[entry]];
+}
+
+/** The words whose last phoneme ends at `column`, within its cost limit and the typo limits. */
+export function listWholeWords(lexicon: Lexicon, column: PrefixColumn): WordMatch[] {
+  const { entryStart } = lexicon;
+  const matches: WordMatch[] = [];
+  for (const slot of [Slot.onset, Slot.explicitLetter, Slot.englishLetter]) {
+    for (const prefix of column.prefixes[slot]) {
+      let entry = entryStart[prefix.node];
+      const entryEnd = entryStart[prefix.node + 1];
+      if (entry === entryEnd || prefix.halfEdits > getAllowedHalfEdits(prefix.keyLength)) {
+        continue;
+      }
+      const maxCost = column.costLimit - prefix.startCost - prefix.spellingCost;
+      for (; entry < entryEnd && getEntryTotalCost(lexicon, entry) <= maxCost; entry++) {
+        matches.push(createEntryMatch(lexicon, prefix, entry, false));
+      }
+    }
+  }
+  return matches;
+}
+
+/** Follows `bestSymbol` to the most probable entry at or below `startNode`. */
+function findBestEntry(lexicon: Lexicon, startNode: number): number {
+  let node = startNode;
+  for (let depth = 0; depth < MAX_STRING_LENGTH && lexicon.bestSymbol[node] > 0; depth++) {
+    node = lexicon.wordTrieBase[node] + lexicon.bestSymbol[node];
+  }
+  return lexicon.entryStart[node];
+}
+
+/** The most probable Thai words that the unedited prefixes of `column` begin. */
+export function listCompletions(lexicon: Lexicon, column: PrefixColumn): WordMatch[] {
+  const incompletePrefixes: Prefix[] = [];
+  for (const slot of [Slot.onset, Slot.vowel, Slot.coda, Slot.explicitLetter]) {
+    for (const prefix of column.prefixes[slot]) {
+      if (
+        prefix.estimatedCost + COMPLETION_COST <= column.costLimit &&
+        prefix.halfEdits === 0 &&
+        lexicon.bestSymbol[prefix.node] > 0
+      ) {
+        incompletePrefixes.push(prefix);
+      }
+    }
+  }
+  return incompletePrefixes
+    .sort((first, second) => first.estimatedCost - second.estimatedCost)
+    .slice(0, MAX_COMPLETION_COUNT)
+    .map((prefix) => createEntryMatch(lexicon, prefix, findBestEntry(lexicon, prefix.node), true));
+}
