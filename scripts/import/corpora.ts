@@ -1,0 +1,39 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import { tsvParseRows } from 'd3-dsv';
+
+import type { Genre } from '../data/bigramCounts';
+import { DATA_DIRECTORY } from '../paths';
+
+const SENTENCES_DIRECTORY = path.join(DATA_DIRECTORY, 'sentences');
+
+/** The chat corpus is deduplicated; these are the repeats of its short messages. */
+function readRepeatedMessages(sourceDirectory: string): string[] {
+  const countsPath = path.join(sourceDirectory, 'reference/chat-message-counts.tsv');
+  return tsvParseRows(readFileSync(countsPath, 'utf8')).flatMap(([message, count]) =>
+    new Array<string>(Number(count) - 1).fill(message),
+  );
+}
+
+function readAuthoredSentences(): string[] {
+  const sentences = readdirSync(SENTENCES_DIRECTORY).flatMap((fileName) =>
+    readFileSync(path.join(SENTENCES_DIRECTORY, fileName), 'utf8').split('\n'),
+  );
+  return [...new Set(sentences)];
+}
+
+/** One message or sentence per item. docs/data.md describes `sourceDirectory`. */
+export function readCorpora(sourceDirectory: string): Record<Genre, string[]> {
+  const readCorpus = (name: string): string[] => {
+    const archive = readFileSync(path.join(sourceDirectory, 'corpus', `${name}.txt.gz`));
+    return gunzipSync(archive).toString().split('\n');
+  };
+  return {
+    chat: [...readCorpus('chat-messages'), ...readRepeatedMessages(sourceDirectory)],
+    social: readCorpus('wisesight'),
+    general: ['common-voice', 'massive', 'talpco', 'tatoeba'].flatMap(readCorpus),
+    authored: readAuthoredSentences(),
+  };
+}

@@ -1,0 +1,138 @@
+import { MarkerId } from '../../src/engine/lexicon/format';
+import { GENRES, type BigramCount, type Genre } from '../data/bigramCounts';
+import { sumValues } from '../data/collections';
+import type { Word } from '../data/vocabulary';
+import { estimateClassRatios, ENGLISH_SHARE, RAW_TEXT_FREQUENCY } from './classRatios';
+
+/** Ids are indexes into the word list. */
+export type Bigram = Readonly<{ previousId: number; wordId: number; probability: number }>;
+
+/** A pair outside `bigrams` has probability: back-off weight × class ratio × frequency. */
+export type LanguageModel = Readonly<{
+  frequencies: readonly number[];
+  backoffWeights: readonly number[];
+  classRatios: readonly (readonly number[])[];
+  bigrams: readonly Bigram[];
+}>;
+
+/** `discount` is the part of `count` that smoothing gives to unseen pairs. */
+export type WeightedPair = Readonly<{
+  previousId: number;
+  wordId: number;
+  count: number;
+  discount: number;
+}>;
+
+const CHAT_WEIGHT = 3;
+const SOCIAL_WEIGHT = 1;
+const GENERAL_WEIGHT = 1;
+const AUTHORED_WEIGHT = 3;
+const GENRE_WEIGHTS: Readonly<Record<Genre, number>> = {
+  chat: CHAT_WEIGHT,
+  social: SOCIAL_WEIGHT,
+  general: GENERAL_WEIGHT,
+  authored: AUTHORED_WEIGHT,
+};
+
+/** Modified Kneser–Ney discounts for a pair seen once, twice and more often. */
+const DISCOUNT_1 = 0.8;
+const DISCOUNT_2 = 1.2;
+const DISCOUNT_3 = 1.5;
+const DISCOUNTS = [DISCOUNT_1, DISCOUNT_2, DISCOUNT_3];
+/** Share of every word's successors that ignores the corpora, since users type other text. */
+const MIN_BACKOFF_WEIGHT = 0.05;
+/** The same for the first word: people convert single words as well as whole messages. */
+const MIN_START_BACKOFF_WEIGHT = 0.3;
+/** For that reason too, the input can end after any word. */
+const MIN_END_PROBABILITY = 0.04;
+
+// Weights of the three estimates of a Thai word's frequency.
+const CONTINUATION_WEIGHT = 0.55;
+const OCCURRENCE_WEIGHT = 0.2;
+const REFERENCE_WEIGHT = 0.25;
+const MIN_FREQUENCY = 5e-8;
+const SYLLABLE_SHARE = 0.01;
+/** Of each learned word that the lexicon lacks. */
+const USER_WORD_FREQUENCY = 3e-5;
+
+function weighPairs(words: readonly Word[], bigramCounts: readonly BigramCount[]): WeightedPair[] {
+  const idByText = new Map<string, number>();
+  words.forEach((word, wordId) => word.kind !== 'syllable' && idByText.set(word.text, wordId));
+  const pairs: WeightedPair[] = [];
+  for (const bigram of bigramCounts) {
+    const previousId = idByText.get(bigram.prevThai);
+    const wordId = idByText.get(bigram.thai);
+    if (previousId !== undefined && wordId !== undefined) {
+      const occurrences = sumValues(GENRES.map((genre) => bigram[genre]));
+      const count = sumValues(GENRES.map((genre) => bigram[genre] * GENRE_WEIGHTS[genre]));
+      const discountShare = DISCOUNTS[Math.min(occurrences, DISCOUNTS.length) - 1] / occurrences;
+      pairs.push({ previousId, wordId, count, discount: count * discountShare });
+    }
+  }
+  return pairs;
+}
+
+function sumPairs(
+  pairs: readonly WeightedPair[],
+  wordCount: number,
+  groupField: 'previousId' | 'wordId',
+): { counts: Float64Array; discounts: Float64Array } {
+  const counts = new Float64Array(wordCount);
+  const discounts = new Float64Array(wordCount);
+  for (const pair of pairs) {
+    counts[pair[groupField]] += pair.count;
+    discounts[pair[groupField]] += pair.discount;
+  }
+  return { counts, discounts };
+}
+
+function estimateFrequencies(words: readonly Word[], pairs: readonly WeightedPair[]): number[] {
+  const { counts, discounts } = sumPairs(pairs, words.length, 'wordId');
+  const totalCount = sumValues(counts);
+  const totalDiscount = sumValues(discounts);
+  return words.map((word, wordId) => {
+    if (wordId === MarkerId.rawText) return RAW_TEXT_FREQUENCY;
+    if (wordId === MarkerId.userWord) return USER_WORD_FREQUENCY;
+    if (word.kind === 'english') return ENGLISH_SHARE * word.referenceFrequency;
+    if (word.kind === 'syllable') return SYLLABLE_SHARE * word.referenceFrequency;
+    return (
+      (CONTINUATION_WEIGHT * discounts[wordId]) / totalDiscount +
+      (OCCURRENCE_WEIGHT * counts[wordId]) / totalCount +
+      REFERENCE_WEIGHT * word.referenceFrequency +
+      word.listedFrequency +
+      MIN_FREQUENCY
+    );
+  });
+}
+
+/** Interpolated bigrams over the weighted genres, backing off to word classes. */
+export function estimateLanguageModel(
+  words: readonly Word[],
+  bigramCounts: readonly BigramCount[],
+): LanguageModel {
+  const allPairs = weighPairs(words, bigramCounts);
+  const frequencies = estimateFrequencies(words, allPairs);
+  const classRatios = estimateClassRatios(words, frequencies, allPairs);
+
+  // The corpora's Latin tokens inform the class ratios only.
+  const pairs = allPairs.filter(
+    ({ previousId, wordId }) => previousId !== MarkerId.rawText && wordId !== MarkerId.rawText,
+  );
+  const { counts, discounts } = sumPairs(pairs, words.length, 'previousId');
+  const getCorpusWeight = (previousId: number): number =>
+    1 - (previousId === MarkerId.boundary ? MIN_START_BACKOFF_WEIGHT : MIN_BACKOFF_WEIGHT);
+  const backoffWeights = words.map((_word, wordId) => {
+    const keptShare = counts[wordId] === 0 ? 0 : 1 - discounts[wordId] / counts[wordId];
+    return 1 - getCorpusWeight(wordId) * keptShare;
+  });
+
+  const bigrams = pairs.map(({ previousId, wordId, count, discount }) => {
+    const classRatio = classRatios[words[previousId].wordClass][words[wordId].wordClass];
+    const probability =
+      (getCorpusWeight(previousId) * (count - discount)) / counts[previousId] +
+      backoffWeights[previousId] * classRatio * frequencies[wordId] +
+      (wordId === MarkerId.boundary ? MIN_END_PROBABILITY : 0);
+    return { previousId, wordId, probability };
+  });
+  return { frequencies, backoffWeights, classRatios, bigrams };
+}
