@@ -45,6 +45,8 @@ const config: ExpoConfig = {
   },
   extra: { lastPaidBuildNumber: LAST_PAID_BUILD_NUMBER },
   plugins: [
+    // An app built with the iOS 27 SDK is terminated at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     ['expo-localization', { supportedLocales: { ios: ['en', 'th'] } }],
     [

@@ -132,6 +132,12 @@ describe.each([
   });
 });
 
+test('the app uses the scene life cycle that the iOS 27 SDK requires', () => {
+  expect(readPlistOfSetting(APP_TARGET, 'INFOPLIST_FILE')).toHaveProperty(
+    'UIApplicationSceneManifest',
+  );
+});
+
 test('the app registers its URL scheme', () => {
   const [urlType] = readPlistOfSetting(APP_TARGET, 'INFOPLIST_FILE').CFBundleURLTypes;
 
