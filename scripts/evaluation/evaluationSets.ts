@@ -8,6 +8,14 @@ import { readTable } from '../data/tables';
 export type EvaluationRow = Readonly<{ input: string; expected: string; source: string }>;
 export type EvaluationSet = Readonly<{ name: string; rows: readonly EvaluationRow[] }>;
 
+export function readEvaluationRows(filePath: string): EvaluationRow[] {
+  return readTable(filePath, {
+    input: v.pipe(v.string(), v.nonEmpty()),
+    expected: v.pipe(v.string(), v.nonEmpty()),
+    source: v.optional(v.string(), ''),
+  });
+}
+
 /** One set per TSV file in `directory`. */
 export function readEvaluationSets(directory: string): EvaluationSet[] {
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.tsv'));
@@ -16,10 +24,6 @@ export function readEvaluationSets(directory: string): EvaluationSet[] {
   }
   return fileNames.sort().map((fileName) => ({
     name: path.basename(fileName, '.tsv'),
-    rows: readTable(path.join(directory, fileName), {
-      input: v.pipe(v.string(), v.nonEmpty()),
-      expected: v.pipe(v.string(), v.nonEmpty()),
-      source: v.optional(v.string(), ''),
-    }),
+    rows: readEvaluationRows(path.join(directory, fileName)),
   }));
 }
