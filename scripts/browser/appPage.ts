@@ -63,6 +63,12 @@ async function collectErrors(page: Page, appUrl: string): Promise<readonly strin
       return route.abort();
     },
   );
+  // A development bundle opens Metro's hot-reload sockets. Routed sockets connect to nothing.
+  await page.routeWebSocket(/./, (socket) => {
+    if (new URL(socket.url()).host !== new URL(appUrl).host) {
+      errors.push(`WebSocket to another host: ${socket.url()}`);
+    }
+  });
   return errors;
 }
 

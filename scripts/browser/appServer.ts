@@ -17,20 +17,12 @@ export type AppServer = Readonly<{ url: string; close(): Promise<void> }>;
 
 async function exportDevApp(outputDirectory: string): Promise<void> {
   // A development bundle keeps React's warnings, which fail the run as console errors.
-  const exportArguments = [
-    'export',
-    'dev',
-    '--dev',
-    '--platform',
-    'web',
-    '--output-dir',
-    outputDirectory,
-  ];
+  const exportArguments = ['export', '--dev', '--platform', 'web', '--output-dir', outputDirectory];
   await promisify(execFile)(
     process.execPath,
     [require.resolve('expo/bin/cli'), ...exportArguments],
     {
-      cwd: ROOT_DIRECTORY,
+      cwd: path.join(ROOT_DIRECTORY, 'dev'),
       env: { ...process.env, NODE_ENV: 'development', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 
 import { openAppPage } from '../browser/appPage';
-import { type AppServer, startAppServer } from '../browser/appServer';
+import { startAppServer } from '../browser/appServer';
 import { launchChromium } from '../browser/chromium';
 import { getPathArgument, runCommand } from '../runCommand';
 import { APP_SCENARIOS } from './appScenarios';
@@ -14,6 +14,7 @@ import type { Scenario } from './scenario';
 
 /** Longer than a dialog's fade and a button's pressed state. */
 const SETTLE_DELAY_MS = 350;
+const WORKER_COUNT = 2;
 
 /** One scenario for each file to write, named after it. */
 function selectScenarios(namePattern: RegExp): Scenario[] {
@@ -49,22 +50,41 @@ async function captureScenario(
   }
 }
 
+/** Captures the scenarios that remain in `queue`, which other workers share. */
+async function runWorker(
+  browser: Browser,
+  appUrl: string,
+  queue: Iterable<Scenario>,
+  outputDirectory: string,
+): Promise<void> {
+  for (const scenario of queue) {
+    const outputPath = path.join(outputDirectory, `${scenario.name}.png`);
+    try {
+      await captureScenario(browser, appUrl, scenario, outputPath);
+      console.log(outputPath);
+    } catch (error) {
+      console.error(`Scenario ${scenario.name} failed. ${error}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
 async function captureScenarios(
   scenarios: readonly Scenario[],
   outputDirectory: string,
 ): Promise<void> {
   const browser = await launchChromium();
-  let server: AppServer | undefined;
   try {
-    server = await startAppServer();
-    for (const scenario of scenarios) {
-      const outputPath = path.join(outputDirectory, `${scenario.name}.png`);
-      console.log(outputPath);
-      await captureScenario(browser, server.url, scenario, outputPath);
-    }
+    const server = await startAppServer();
+    const queue = scenarios.values();
+    await Promise.all(
+      Array.from({ length: WORKER_COUNT }, () =>
+        runWorker(browser, server.url, queue, outputDirectory),
+      ),
+    );
+    await server.close();
   } finally {
     await browser.close();
-    await server?.close();
   }
 }
 
