@@ -10,6 +10,8 @@ import { readPypiRows } from './pypiData';
 
 type NamePair = readonly [thai: string, latin: string];
 
+const MIN_ENGLISH_COUNT = 3;
+
 /** The two English packages have no type declarations. */
 const requirePackage = createRequire(__filename);
 
@@ -79,7 +81,9 @@ export function importEnglishWords(): void {
       addCount(counts, lowercase, count);
     }
   }
-  const rows = [...counts].map(([word, count]) => ({ word, count }));
+  const rows = [...counts]
+    .map(([word, count]) => ({ word, count }))
+    .filter((row) => row.count >= MIN_ENGLISH_COUNT);
   rows.sort((first, second) => compareText(first.word, second.word));
   writeTable(ENGLISH_TABLE, rows);
 }

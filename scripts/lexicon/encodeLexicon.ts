@@ -5,6 +5,7 @@ import {
   MAGIC_NUMBER,
   SECTION_NAMES,
   SECTION_TYPES,
+  Slot,
   WORD_KINDS,
   type LexiconMetadata,
   type Sections,
@@ -15,7 +16,7 @@ import type { LexiconSource } from './lexiconSource';
 import { buildRomanKeyRules } from './romanKeyRules';
 import { encodeProbability, encodeText, listGroupStarts } from './sectionArrays';
 import { buildSpellingSections } from './spellingSections';
-import { getStyleCount, listTrieSymbols } from './symbols';
+import { getFirstLetterSymbol, getStyleCount, listTrieSymbols } from './symbols';
 import { buildWordTrieSections } from './wordTrieSections';
 
 /** The element size of the widest section type. */
@@ -33,9 +34,11 @@ function buildSections(source: LexiconSource): Sections {
   const glosses = words.map((word) => source.glosses.get(word.text) ?? '');
   const bigramGroups = groupBigrams(languageModel.bigrams, words.length);
   const bigrams = bigramGroups.flat();
+  const trieSymbols = listTrieSymbols(phonemes);
   const metadata: LexiconMetadata = {
     romanKeyRules: buildRomanKeyRules(),
     styleCount: getStyleCount(phonemes),
+    firstEnglishSymbol: getFirstLetterSymbol(trieSymbols, Slot.englishLetter),
   };
   return {
     metadata: encodeText(JSON.stringify(metadata)),
@@ -53,7 +56,7 @@ function buildSections(source: LexiconSource): Sections {
     bigramWord: new Uint32Array(bigrams.map((bigram) => bigram.wordId)),
     bigramCost: new Int16Array(bigrams.map((bigram) => encodeProbability(bigram.probability))),
     ...buildWordTrieSections(words, languageModel.frequencies, phonemes),
-    ...buildSpellingSections(listTrieSymbols(phonemes)),
+    ...buildSpellingSections(trieSymbols),
     ...buildIndexSections(words),
   };
 }

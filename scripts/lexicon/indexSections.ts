@@ -1,9 +1,16 @@
 import type { Sections } from '../../src/engine/lexicon/format';
-import { getBucketIndex, listDeletionKeys } from '../../src/engine/lexicon/indexKeys';
+import {
+  getBucketIndex,
+  getLetterMask,
+  listDeletionKeys,
+} from '../../src/engine/lexicon/indexKeys';
 import type { Word } from '../data/vocabulary';
 import { listGroupStarts } from './sectionArrays';
 
-type IndexSections = Pick<Sections, `${'thai' | 'english'}Bucket${'Start' | 'Word'}`>;
+type IndexSections = Pick<
+  Sections,
+  `${'thai' | 'english'}Bucket${'Start' | 'Word'}` | 'englishLetterMask'
+>;
 
 const ENGLISH_BUCKETS_PER_WORD = 3;
 const MAX_ENGLISH_WORD_ID = 0xffff;
@@ -40,7 +47,10 @@ export function buildIndexSections(words: readonly Word[]): IndexSections {
   const englishBuckets = buildBuckets(englishIds, englishBucketCount, (id) =>
     listDeletionKeys(words[id].text),
   );
+  const englishLetterMask = new Int32Array(MAX_ENGLISH_WORD_ID + 1);
+  englishIds.forEach((id) => (englishLetterMask[id] = getLetterMask(words[id].text)));
   return {
+    englishLetterMask,
     thaiBucketStart: listGroupStarts(thaiBuckets),
     thaiBucketWord: new Uint32Array(thaiBuckets.flat()),
     englishBucketStart: listGroupStarts(englishBuckets),

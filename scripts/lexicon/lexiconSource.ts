@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { MAX_STRING_LENGTH } from '../../src/engine/lexicon/words';
+import { MAX_STRING_LENGTH } from '../../src/engine/lexicon/strings';
 import { readBigramCounts } from '../data/bigramCounts';
 import { readEstimatedPhonemes, type Phoneme } from '../data/phonemes';
 import { numberColumn, readTable, thaiColumn } from '../data/tables';

@@ -1,11 +1,11 @@
 import {
+  FIRST_LETTER_SYMBOL,
   FIRST_PHONEME_SYMBOL,
   FIRST_SLOT_SYMBOL,
-  LETTER_SYMBOL_OFFSET,
   Slot,
   type Sections,
 } from '../../src/engine/lexicon/format';
-import { countHalfEdits, getTypoCost } from '../../src/engine/typos';
+import { areKeysAdjacent, getSubstitutionTypo, TYPOS, type Typo } from '../../src/engine/typos';
 import { appendToGroup, sumValues } from '../data/collections';
 import { buildTrie } from './doubleArrayTrie';
 import { encodeProbability, listGroupStarts } from './sectionArrays';
@@ -17,29 +17,36 @@ type SpellingSections = Pick<
   | 'nextSlot'
 >;
 
+type TypedForm = readonly [typed: string, typo: Typo];
 type Match = Readonly<{ variant: number; phoneme: number; cost: number; halfEdits: number }>;
 
 /** A typo in a rarer spelling would fall outside the decoder's beam. */
 const MIN_MISTYPED_PROBABILITY = 0.03;
 
-/** `spelling` and every string one edit away from it. */
-function listTypedForms(spelling: string): Set<string> {
-  const forms = new Set([spelling]);
+const NO_TYPO: Typo = { halfEdits: 0, cost: 0 };
+
+/** Every string that is one typo away from `spelling`. */
+function listMistypedForms(spelling: string): TypedForm[] {
+  const forms: TypedForm[] = [];
   for (let index = 0; index <= spelling.length; index++) {
     const head = spelling.slice(0, index);
     const tail = spelling.slice(index);
-    forms.add(head + tail.slice(1));
-    forms.add(head + tail.slice(1, 2) + tail.slice(0, 1) + tail.slice(2));
+    const neighbours = [...head.slice(-1), ...tail.slice(0, 1)];
     for (const letter of ALPHABET) {
-      forms.add(head + letter + tail);
-      forms.add(head + letter + tail.slice(1));
+      const isAdjacent = neighbours.some((neighbour) => areKeysAdjacent(neighbour, letter));
+      forms.push([head + letter + tail, isAdjacent ? TYPOS.adjacentInsertion : TYPOS.distantKey]);
+      if (tail !== '') {
+        forms.push([head + letter + tail.slice(1), getSubstitutionTypo(tail[0], letter)]);
+      }
     }
+    forms.push([head + tail.slice(1), TYPOS.deletion]);
+    forms.push([head + tail.slice(1, 2) + tail.slice(0, 1) + tail.slice(2), TYPOS.transposition]);
   }
-  return forms;
+  return forms.filter(([typed]) => typed !== spelling);
 }
 
 function encodeKey(typed: string, slot: number): string {
-  const symbols = [...typed].map((letter) => letter.charCodeAt(0) - LETTER_SYMBOL_OFFSET);
+  const symbols = [...typed].map((letter) => FIRST_LETTER_SYMBOL + ALPHABET.indexOf(letter));
   return String.fromCharCode(...symbols, FIRST_SLOT_SYMBOL + slot);
 }
 
@@ -69,10 +76,11 @@ export function buildSpellingSections(symbols: readonly TrieSymbol[]): SpellingS
   variants.forEach(({ symbol, slot, spelling, meanProbability }, variant) => {
     // A misspelled English word is offered as the English guess, never corrected silently.
     const allowsTypos = slot !== Slot.englishLetter && meanProbability >= MIN_MISTYPED_PROBABILITY;
-    for (const typed of allowsTypos ? listTypedForms(spelling) : [spelling]) {
-      const halfEdits = countHalfEdits(spelling, typed);
-      const cost = encodeProbability(meanProbability) + getTypoCost(halfEdits);
-      const match = { variant, phoneme: symbol, cost, halfEdits };
+    const forms: TypedForm[] = allowsTypos ? listMistypedForms(spelling) : [];
+    forms.push([spelling, NO_TYPO]);
+    for (const [typed, typo] of forms) {
+      const cost = encodeProbability(meanProbability) + typo.cost;
+      const match = { variant, phoneme: symbol, cost, halfEdits: typo.halfEdits };
       appendToGroup(matchesByKey, encodeKey(typed, slot), match);
     }
   });

@@ -37,3 +37,8 @@ export function listTrieSymbols(phonemes: readonly Phoneme[]): TrieSymbol[] {
     symbol: FIRST_PHONEME_SYMBOL + index,
   }));
 }
+
+/** The symbol of the letter "a" in one of the two letter slots. */
+export function getFirstLetterSymbol(symbols: readonly TrieSymbol[], slot: number): number {
+  return FIRST_PHONEME_SYMBOL + symbols.findIndex((trieSymbol) => trieSymbol.slot === slot);
+}

@@ -5,7 +5,7 @@ import { createPronunciationEncoder, type Phoneme } from '../data/phonemes';
 import type { Word } from '../data/vocabulary';
 import { buildTrie, type DoubleArrayTrie } from './doubleArrayTrie';
 import { encodeProbability, listGroupStarts } from './sectionArrays';
-import { ALPHABET, listTrieSymbols } from './symbols';
+import { ALPHABET, getFirstLetterSymbol, listTrieSymbols } from './symbols';
 
 type LookaheadSections = Pick<Sections, 'lookaheadCost' | 'longLookaheadCost' | 'bestSymbol'>;
 type WordTrieSections = LookaheadSections &
@@ -27,8 +27,8 @@ function createKeyLister(
   const trieSymbols = listTrieSymbols(phonemes);
   const encodePronunciation = createPronunciationEncoder(phonemes);
   const encodeLetters = (letters: string, slot: number): number[] => {
-    const firstIndex = trieSymbols.findIndex((trieSymbol) => trieSymbol.slot === slot);
-    return [...letters].map((letter) => trieSymbols[firstIndex + ALPHABET.indexOf(letter)].symbol);
+    const firstSymbol = getFirstLetterSymbol(trieSymbols, slot);
+    return [...letters].map((letter) => firstSymbol + ALPHABET.indexOf(letter));
   };
 
   return (word, frequency) => {

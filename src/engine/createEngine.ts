@@ -4,6 +4,7 @@ import { createLearnedIndex } from './learnedIndex';
 import { parseLeftContext } from './leftContext';
 import { readLexicon } from './lexicon/readLexicon';
 import { findThaiWordId, getWordGloss } from './lexicon/words';
+import { memoize } from './memoize';
 import { createRomanNormalizer } from './romanKey';
 import { createDecoder } from './search/decoder';
 import type { Model } from './search/hypothesis';
@@ -32,8 +33,8 @@ function validateRequest(request: DecodeRequest): Required<DecodeRequest> {
 /** Reads `lexiconFile` in place. Throws when it is truncated, corrupt or of another version. */
 export function createEngine(lexiconFile: ArrayBuffer): Engine {
   const lexicon = readLexicon(lexiconFile);
-  const normalizeRoman = createRomanNormalizer(lexicon.romanKeyRules);
-  let model: Model = { lexicon, learned: createLearnedIndex([], normalizeRoman) };
+  const normalizeRoman = memoize(createRomanNormalizer(lexicon.romanKeyRules));
+  const model: Model = { lexicon, learned: createLearnedIndex(normalizeRoman) };
   let decode = createDecoder(model);
 
   return {
@@ -58,7 +59,8 @@ export function createEngine(lexiconFile: ArrayBuffer): Engine {
     },
     normalizeRoman,
     setLearnedEntries(entries) {
-      model = { lexicon, learned: createLearnedIndex(entries, normalizeRoman) };
+      model.learned.setEntries(entries);
+      // The cached columns were scored with the old entries.
       decode = createDecoder(model);
     },
   };

@@ -1,27 +1,40 @@
 import { MAX_COST } from './cost';
-import { getBucketIndex, getDeletionPrefix, listDeletionKeys } from './lexicon/indexKeys';
+import { countHalfEdits } from './editDistance';
+import { getBucketIndex, getLetterMask, listDeletionKeys } from './lexicon/indexKeys';
 import type { Lexicon } from './lexicon/readLexicon';
-import { getWordText } from './lexicon/words';
-import { countHalfEdits, getTypoCost, HALF_EDITS_PER_EDIT, MAX_HALF_EDITS } from './typos';
+import { findLetterPath, NO_NODE } from './lexicon/trie';
+import { HALF_EDIT_COST, HALF_EDITS_PER_EDIT } from './typos';
 
-export type EnglishCorrection = Readonly<{ wordId: number; halfEdits: number }>;
+export type EnglishCorrection = Readonly<{ wordId: number; typoCost: number }>;
 
-function getBucketWordIds(lexicon: Lexicon, deletionKey: string): Uint16Array {
-  const { englishBucketStart, englishBucketWord } = lexicon;
-  const bucket = getBucketIndex(deletionKey, englishBucketStart.length - 1);
-  return englishBucketWord.subarray(englishBucketStart[bucket], englishBucketStart[bucket + 1]);
+/** Rarity of each edit. English is misspelled by ear as well as mistyped, so all kinds cost alike. */
+const MISSPELLING_RARITY_COST = 400;
+
+function getMisspellingCost(halfEdits: number): number {
+  const editCount = Math.ceil(halfEdits / HALF_EDITS_PER_EDIT);
+  return halfEdits * HALF_EDIT_COST + editCount * MISSPELLING_RARITY_COST;
 }
 
-function getWordLength(lexicon: Lexicon, wordId: number): number {
-  return lexicon.textStart[wordId + 1] - lexicon.textStart[wordId];
+const MIN_ONE_EDIT_COST = getMisspellingCost(1);
+const MIN_TWO_EDIT_COST = getMisspellingCost(HALF_EDITS_PER_EDIT + 1);
+
+/** A cheap necessary test: each edit adds at most one distinct letter and removes at most one. */
+function areLettersSimilar(firstMask: number, secondMask: number, editCount: number): boolean {
+  let addedLetters = firstMask & ~secondMask;
+  let removedLetters = secondMask & ~firstMask;
+  for (let edit = 0; edit < editCount; edit++) {
+    addedLetters &= addedLetters - 1;
+    removedLetters &= removedLetters - 1;
+  }
+  return addedLetters === 0 && removedLetters === 0;
 }
 
 /** `letters` is lowercase. */
 export function findEnglishWordId(lexicon: Lexicon, letters: string): number | null {
-  const wordId = getBucketWordIds(lexicon, getDeletionPrefix(letters)).find(
-    (id) => getWordLength(lexicon, id) === letters.length && getWordText(lexicon, id) === letters,
-  );
-  return wordId ?? null;
+  const { wordTrieBase, wordTrieLabel, entryStart } = lexicon;
+  const node = findLetterPath(wordTrieBase, wordTrieLabel, letters, lexicon.firstEnglishSymbol);
+  const isWord = node !== NO_NODE && entryStart[node] < entryStart[node + 1];
+  return isWord ? lexicon.entryWord[entryStart[node]] : null;
 }
 
 /** The best-scoring English word within two edits; null when `letters` is itself a word. */
@@ -29,27 +42,42 @@ export function findEnglishCorrection(lexicon: Lexicon, letters: string): Englis
   if (findEnglishWordId(lexicon, letters) !== null) {
     return null;
   }
+  const { englishBucketStart, englishBucketWord, englishLetterMask, wordCost, textStart } = lexicon;
+  const bucketCount = englishBucketStart.length - 1;
+  const letterCount = letters.length;
+  const letterMask = getLetterMask(letters);
   const comparedIds = new Set<number>();
   let best: EnglishCorrection | null = null;
   let bestCost = MAX_COST;
+
+  function compareWord(wordId: number, maxHalfEdits: number): void {
+    comparedIds.add(wordId);
+    const halfEdits = countHalfEdits(lexicon.getWordText(wordId), letters, maxHalfEdits);
+    const typoCost = getMisspellingCost(halfEdits);
+    if (halfEdits <= maxHalfEdits && wordCost[wordId] + typoCost < bestCost) {
+      best = { wordId, typoCost };
+      bestCost = wordCost[wordId] + typoCost;
+    }
+  }
+
   for (const deletionKey of listDeletionKeys(letters)) {
-    const wordIds = getBucketWordIds(lexicon, deletionKey);
-    const wordCount = wordIds.length;
-    for (let index = 0; index < wordCount; index++) {
-      const wordId = wordIds[index];
-      if (lexicon.wordCost[wordId] + getTypoCost(1) >= bestCost) {
+    const bucket = getBucketIndex(deletionKey, bucketCount);
+    const end = englishBucketStart[bucket + 1];
+    for (let index = englishBucketStart[bucket]; index < end; index++) {
+      const wordId = englishBucketWord[index];
+      const typoBudget = bestCost - wordCost[wordId];
+      if (!(typoBudget > MIN_ONE_EDIT_COST)) {
         break;
       }
-      const lengthDifference = Math.abs(getWordLength(lexicon, wordId) - letters.length);
-      if (lengthDifference * HALF_EDITS_PER_EDIT > MAX_HALF_EDITS || comparedIds.has(wordId)) {
-        continue;
-      }
-      comparedIds.add(wordId);
-      const halfEdits = countHalfEdits(getWordText(lexicon, wordId), letters);
-      const cost = lexicon.wordCost[wordId] + getTypoCost(halfEdits);
-      if (halfEdits <= MAX_HALF_EDITS && cost < bestCost) {
-        best = { wordId, halfEdits };
-        bestCost = cost;
+      const editCount = typoBudget > MIN_TWO_EDIT_COST ? 2 : 1;
+      const lengthDifference = textStart[wordId + 1] - textStart[wordId] - letterCount;
+      if (
+        lengthDifference <= editCount &&
+        lengthDifference >= -editCount &&
+        areLettersSimilar(letterMask, englishLetterMask[wordId], editCount) &&
+        !comparedIds.has(wordId)
+      ) {
+        compareWord(wordId, editCount * HALF_EDITS_PER_EDIT);
       }
     }
   }

@@ -3,6 +3,8 @@ import type { NormalizeRoman } from './romanKey';
 import type { LearnedEntry } from './types';
 
 export type LearnedIndex = Readonly<{
+  /** Takes time for the changed entries only, when the others keep their identity and order. */
+  setEntries(entries: readonly LearnedEntry[]): void;
   /** Entries whose last typed spelling is exactly `roman`. */
   findBySpelling(roman: string): readonly LearnedEntry[];
   /** Entries for `roman` and every equivalent spelling. */
@@ -11,43 +13,62 @@ export type LearnedIndex = Readonly<{
   getBoostCost(roman: string, thai: string): number;
 }>;
 
+type EntryGroups = Map<string, readonly LearnedEntry[]>;
+
 const NO_ENTRIES: readonly LearnedEntry[] = [];
 
-function groupEntries(
-  entries: readonly LearnedEntry[],
-  field: 'roman' | 'romanKey' | 'thai',
-): Map<string, LearnedEntry[]> {
-  const groups = new Map<string, LearnedEntry[]>();
-  for (const entry of entries) {
-    const group = groups.get(entry[field]);
-    if (group === undefined) {
-      groups.set(entry[field], [entry]);
-    } else {
-      group.push(entry);
-    }
-  }
-  return groups;
+function addToGroup(groups: EntryGroups, key: string, entry: LearnedEntry): void {
+  groups.set(key, groups.get(key)?.concat(entry) ?? [entry]);
 }
 
-export function createLearnedIndex(
-  entries: readonly LearnedEntry[],
-  normalizeRoman: NormalizeRoman,
-): LearnedIndex {
-  const entriesByRoman = groupEntries(entries, 'roman');
-  const entriesByRomanKey = groupEntries(entries, 'romanKey');
-  const entriesByThai = groupEntries(entries, 'thai');
+function removeFromGroup(groups: EntryGroups, key: string, entry: LearnedEntry): void {
+  const others = (groups.get(key) ?? NO_ENTRIES).filter((other) => other !== entry);
+  if (others.length === 0) {
+    groups.delete(key);
+  } else {
+    groups.set(key, others);
+  }
+}
+
+export function createLearnedIndex(normalizeRoman: NormalizeRoman): LearnedIndex {
+  const entriesByRoman: EntryGroups = new Map();
+  const entriesByRomanKey: EntryGroups = new Map();
+  let indexedEntries = NO_ENTRIES;
+
+  function setEntries(entries: readonly LearnedEntry[]): void {
+    let keptCount = 0;
+    for (const entry of indexedEntries) {
+      if (entry === entries[keptCount]) {
+        keptCount++;
+      } else {
+        removeFromGroup(entriesByRoman, entry.roman, entry);
+        removeFromGroup(entriesByRomanKey, entry.romanKey, entry);
+      }
+    }
+    for (const entry of entries.slice(keptCount)) {
+      addToGroup(entriesByRoman, entry.roman, entry);
+      addToGroup(entriesByRomanKey, entry.romanKey, entry);
+    }
+    indexedEntries = entries;
+  }
+
+  function findByEquivalentSpelling(roman: string): readonly LearnedEntry[] {
+    return entriesByRomanKey.get(normalizeRoman(roman)) ?? NO_ENTRIES;
+  }
+
+  function getBoostCost(roman: string, thai: string): number {
+    for (const entry of findByEquivalentSpelling(roman)) {
+      if (entry.thai === thai) {
+        return convertToCost(Math.log(1 + entry.picks));
+      }
+    }
+    return 0;
+  }
 
   return {
+    setEntries,
     findBySpelling: (roman) => entriesByRoman.get(roman) ?? NO_ENTRIES,
-    findByEquivalentSpelling: (roman) => entriesByRomanKey.get(normalizeRoman(roman)) ?? NO_ENTRIES,
-    getBoostCost(roman, thai) {
-      const wordEntries = entriesByThai.get(thai);
-      if (wordEntries === undefined) {
-        return 0;
-      }
-      const romanKey = normalizeRoman(roman);
-      const picks = wordEntries.find((entry) => entry.romanKey === romanKey)?.picks ?? 0;
-      return convertToCost(Math.log(1 + picks));
-    },
+    findByEquivalentSpelling,
+    getBoostCost,
   };
 }

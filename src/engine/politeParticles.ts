@@ -1,3 +1,5 @@
+import { memoize } from './memoize';
+
 /**
  * Women end a statement with ค่ะ and a question with คะ. Both are typed `ka`, and the question word
  * can be too far back for a bigram to see, so each hypothesis tracks whether its clause asks.
@@ -14,17 +16,21 @@ const MISMATCHED_PARTICLE_COST = 150;
 
 export type ClauseType = 'statement' | 'negation' | 'question';
 
-export function getClauseTypeAfter(clauseType: ClauseType, thai: string): ClauseType {
+/** The clause type that `thai` signals; `none` for most words. */
+const getSignal = memoize((thai: string): ClauseType | 'none' => {
   if (CLAUSE_END_WORDS.has(thai) || INDEFINITE_WORDS.has(thai)) {
     return 'statement';
-  }
-  if (clauseType !== 'statement') {
-    return clauseType;
   }
   if (thai.startsWith(NEGATION_PREFIX)) {
     return 'negation';
   }
-  return QUESTION_WORD_PATTERN.test(thai) ? 'question' : 'statement';
+  return QUESTION_WORD_PATTERN.test(thai) ? 'question' : 'none';
+});
+
+export function getClauseTypeAfter(clauseType: ClauseType, thai: string): ClauseType {
+  const signal = getSignal(thai);
+  const changesType = signal === 'statement' || (signal !== 'none' && clauseType === 'statement');
+  return changesType ? signal : clauseType;
 }
 
 /** Moves probability between the two particles in a question. Zero for every other word. */

@@ -1,6 +1,6 @@
 import { MarkerId } from './lexicon/format';
 import type { Lexicon } from './lexicon/readLexicon';
-import { getWordKind, getWordText } from './lexicon/words';
+import { getWordKind } from './lexicon/words';
 
 /** A probability of about 0.4%; anything less likely would be noise in the bar. */
 const MAX_SUGGESTION_COST = 550;
@@ -27,5 +27,5 @@ export function listNextWords(lexicon: Lexicon, previousId: number, limit: numbe
   return bigramIndexes
     .sort((first, second) => bigramCost[first] - bigramCost[second])
     .slice(0, limit)
-    .map((index) => getWordText(lexicon, bigramWord[index]));
+    .map((index) => lexicon.getWordText(bigramWord[index]));
 }

@@ -3,9 +3,31 @@ export const HALF_EDITS_PER_EDIT = 2;
 export const MAX_HALF_EDITS = 2 * HALF_EDITS_PER_EDIT;
 
 /** 2.0 per edit. */
-const HALF_EDIT_COST = 100;
-/** A spelling that needs any edit is rare. Charged once per word. */
-export const MISTYPED_WORD_COST = 600;
+export const HALF_EDIT_COST = 100;
+
+/** `cost` is the price of the edit itself, plus the rarity of a spelling with such a typo. */
+export type Typo = Readonly<{ halfEdits: number; cost: number }>;
+
+function defineTypo(halfEdits: number, rarityCost: number): Typo {
+  return { halfEdits, cost: halfEdits * HALF_EDIT_COST + rarityCost };
+}
+
+const R_T = 400;
+const R_D = 450;
+const R_A = 600;
+const R_I = 550;
+const R_F = 850;
+export const TYPOS = {
+  transposition: defineTypo(HALF_EDITS_PER_EDIT, R_T),
+  deletion: defineTypo(HALF_EDITS_PER_EDIT, R_D),
+  adjacentSubstitution: defineTypo(1, R_A),
+  adjacentInsertion: defineTypo(HALF_EDITS_PER_EDIT, R_I),
+  /** A substituted or inserted key that is far from the intended ones. */
+  distantKey: defineTypo(HALF_EDITS_PER_EDIT, R_F),
+} as const;
+
+/** A word that has one typo is likelier to have another. */
+export const REPEATED_TYPO_DISCOUNT = 250;
 
 /** Each QWERTY row, indented by half keys, with two columns per key. */
 const KEY_ROWS = ['q w e r t y u i o p', ' a s d f g h j k l', '   z x c v b n m'];
@@ -26,12 +48,13 @@ function listAdjacentKeys(): Record<string, string> {
 
 const ADJACENT_KEYS = listAdjacentKeys();
 
-/** Both arguments are lowercase ASCII letters. */
-export function getSubstitutionHalfEdits(intended: string, typed: string): number {
-  if (intended === typed) {
-    return 0;
-  }
-  return ADJACENT_KEYS[intended].includes(typed) ? 1 : HALF_EDITS_PER_EDIT;
+/** Both arguments are lowercase ASCII letters. A key counts as adjacent to itself. */
+export function areKeysAdjacent(first: string, second: string): boolean {
+  return ADJACENT_KEYS[first].includes(second);
+}
+
+export function getSubstitutionTypo(intended: string, typed: string): Typo {
+  return areKeysAdjacent(intended, typed) ? TYPOS.adjacentSubstitution : TYPOS.distantKey;
 }
 
 /** No edit for a key of up to 3 letters, one for 4 to 7, and two for 8 or more. */
@@ -40,38 +63,4 @@ export function getAllowedHalfEdits(keyLength: number): number {
     return 0;
   }
   return keyLength < 8 ? HALF_EDITS_PER_EDIT : MAX_HALF_EDITS;
-}
-
-export function getTypoCost(halfEdits: number): number {
-  return halfEdits === 0 ? 0 : MISTYPED_WORD_COST + halfEdits * HALF_EDIT_COST;
-}
-
-/** Damerau–Levenshtein distance (optimal string alignment), weighted by key adjacency. */
-export function countHalfEdits(intended: string, typed: string): number {
-  let secondPreviousRow: number[] = [];
-  let previousRow: number[] = [];
-  for (let column = 0; column <= typed.length; column++) {
-    previousRow.push(column * HALF_EDITS_PER_EDIT);
-  }
-  for (let row = 0; row < intended.length; row++) {
-    const currentRow = [(row + 1) * HALF_EDITS_PER_EDIT];
-    for (let column = 0; column < typed.length; column++) {
-      const distance = Math.min(
-        previousRow[column] + getSubstitutionHalfEdits(intended[row], typed[column]),
-        previousRow[column + 1] + HALF_EDITS_PER_EDIT,
-        currentRow[column] + HALF_EDITS_PER_EDIT,
-      );
-      const isTransposed =
-        row > 0 &&
-        column > 0 &&
-        intended[row] === typed[column - 1] &&
-        intended[row - 1] === typed[column];
-      currentRow[column + 1] = isTransposed
-        ? Math.min(distance, secondPreviousRow[column - 1] + HALF_EDITS_PER_EDIT)
-        : distance;
-    }
-    secondPreviousRow = previousRow;
-    previousRow = currentRow;
-  }
-  return previousRow[typed.length];
 }

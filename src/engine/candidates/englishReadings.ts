@@ -1,17 +1,12 @@
 import { findEnglishCorrection, findEnglishWordId } from '../englishWords';
 import { Slot } from '../lexicon/format';
-import { getWordText } from '../lexicon/words';
 import { endPhrase } from '../search/decoder';
 import { appendWord, findWordAfter, type Hypothesis, type Model } from '../search/hypothesis';
 import { createWordMatch, type WordMatch } from '../search/wordMatch';
 import type { DecodeRequest } from '../types';
-import { getTypoCost } from '../typos';
-
-/** Every shorter buffer is within two edits of "a" and "I". */
-const MIN_GUESS_LENGTH = 3;
 
 function copyLetterCase(word: string, typed: string): string {
-  if (typed === typed.toUpperCase()) {
+  if (/^[A-Z]{2,}$/.test(typed)) {
     return word.toUpperCase();
   }
   return /^[A-Z]/.test(typed) ? word[0].toUpperCase() + word.slice(1) : word;
@@ -43,16 +38,13 @@ export function findEnglishGuess(
   request: Required<DecodeRequest>,
 ): Hypothesis | null {
   const buffer = request.input.slice(request.bufferStart);
-  if (buffer.length < MIN_GUESS_LENGTH) {
-    return null;
-  }
   const correction = findEnglishCorrection(model.lexicon, buffer.toLowerCase());
   if (correction === null) {
     return null;
   }
-  const { wordId, halfEdits } = correction;
-  const text = copyLetterCase(getWordText(model.lexicon, wordId), buffer);
-  const match = createWordMatch(wordId, request.bufferStart, getTypoCost(halfEdits), text);
+  const { wordId, typoCost } = correction;
+  const text = copyLetterCase(model.lexicon.getWordText(wordId), buffer);
+  const match = createWordMatch(wordId, request.bufferStart, typoCost, text);
   return replaceBuffer(model, readings, request, match);
 }
 

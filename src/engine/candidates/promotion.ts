@@ -1,7 +1,6 @@
 import { getTransitionCost } from '../lexicon/bigrams';
 import { MarkerId } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
-import { getWordText } from '../lexicon/words';
 import { createLearnedMatch } from '../search/derivedWords';
 import { appendWord, findWordAfter, type Hypothesis, type Model } from '../search/hypothesis';
 import type { DecodeRequest, LearnedEntry } from '../types';
@@ -44,7 +43,7 @@ function findPromotedReading(
     return null;
   }
   const previousId = previous.match.wordId;
-  const previousText = getWordText(lexicon, previousId);
+  const previousText = lexicon.getWordText(previousId);
   const followsItself = previousText !== '' && entry.thai.endsWith(previousText);
   if (!followsItself && isStrongBigram(lexicon, previousId, match.wordId)) {
     return null;

@@ -69,6 +69,8 @@ export const SECTION_TYPES = {
   englishBucketStart: Uint32Array,
   /** Most frequent first within one bucket. */
   englishBucketWord: Uint16Array,
+  /** Indexed by English word id: `getLetterMask` of the word. */
+  englishLetterMask: Int32Array,
 } as const;
 
 export type SectionName = keyof typeof SECTION_TYPES;
@@ -89,6 +91,8 @@ export type RomanKeyRules = Readonly<Record<'onset' | 'vowel' | 'coda', Record<s
 export type LexiconMetadata = Readonly<{
   romanKeyRules: RomanKeyRules;
   styleCount: number;
+  /** The word trie's symbol for the English letter "a". */
+  firstEnglishSymbol: number;
 }>;
 
 export const WORD_KINDS = [
@@ -112,8 +116,10 @@ export const MarkerId = { boundary: 0, number: 1, repetition: 2, rawText: 3, use
 export const Slot = { onset: 0, vowel: 1, coda: 2, explicitLetter: 3, englishLetter: 4 } as const;
 export const SLOT_COUNT = 5;
 
+export const FIRST_LETTER_CODE = 'a'.charCodeAt(0);
+
 /** In the spelling trie, letters are the symbols 1 to 26, and the slots follow. */
-export const LETTER_SYMBOL_OFFSET = 'a'.charCodeAt(0) - 1;
+export const FIRST_LETTER_SYMBOL = 1;
 export const FIRST_SLOT_SYMBOL = 27;
 
 /** In the word trie, this symbol precedes the syllables that are not words. Phonemes follow it. */

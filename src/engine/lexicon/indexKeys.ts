@@ -1,3 +1,5 @@
+import { FIRST_LETTER_CODE } from './format';
+
 /** Longer words are indexed by their first letters, which bounds the size of the English index. */
 const DELETION_PREFIX_LENGTH = 6;
 
@@ -31,4 +33,13 @@ export function listDeletionKeys(word: string): Set<string> {
     }
   }
   return keys;
+}
+
+/** One bit for each distinct letter of the lowercase `word`. */
+export function getLetterMask(word: string): number {
+  let mask = 0;
+  for (let index = word.length - 1; index >= 0; index--) {
+    mask |= 1 << (word.charCodeAt(index) - FIRST_LETTER_CODE);
+  }
+  return mask;
 }

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { computeChecksum } from './checksum';
 import {
   FORMAT_VERSION,
@@ -9,9 +10,12 @@ import {
   type LexiconMetadata,
   type Sections,
 } from './format';
+import { readString } from './strings';
 
 /** Views of the mapped file. Writing to one crashes the process, since the mapping is read-only. */
-export type Lexicon = Sections & LexiconMetadata;
+export type Lexicon = Sections &
+  LexiconMetadata &
+  Readonly<{ getWordText(wordId: number): string }>;
 
 function assertValid(condition: boolean, problem: string): void {
   if (!condition) {
@@ -52,5 +56,8 @@ export function readLexicon(buffer: ArrayBuffer): Lexicon {
   assertValid(computeChecksum(sections) === checksum, `contents do not match checksum ${checksum}`);
 
   const metadata = JSON.parse(String.fromCharCode(...sections.metadata)) as LexiconMetadata;
-  return { ...sections, ...metadata };
+  const getWordText = memoize((wordId: number) =>
+    readString(sections.text, sections.textStart, wordId),
+  );
+  return { ...sections, ...metadata, getWordText };
 }

@@ -1,23 +1,7 @@
 import { WORD_KINDS, type WordKind } from './format';
 import { getBucketIndex } from './indexKeys';
 import type { Lexicon } from './readLexicon';
-
-/** Bounds the work that a damaged offset can cause. */
-export const MAX_STRING_LENGTH = 64;
-
-function readString(codeUnits: Uint16Array, starts: Uint32Array, wordId: number): string {
-  const start = starts[wordId];
-  const end = Math.min(starts[wordId + 1], start + MAX_STRING_LENGTH);
-  let text = '';
-  for (let index = start; index < end; index++) {
-    text += String.fromCharCode(codeUnits[index]);
-  }
-  return text;
-}
-
-export function getWordText(lexicon: Lexicon, wordId: number): string {
-  return readString(lexicon.text, lexicon.textStart, wordId);
-}
+import { readString } from './strings';
 
 export function getWordGloss(lexicon: Lexicon, wordId: number): string | null {
   return readString(lexicon.gloss, lexicon.glossStart, wordId) || null;
@@ -34,7 +18,7 @@ export function findThaiWordId(lexicon: Lexicon, thai: string): number | null {
   for (let index = thaiBucketStart[bucket]; index < end; index++) {
     const wordId = thaiBucketWord[index];
     const hasSameLength = textStart[wordId + 1] - textStart[wordId] === thai.length;
-    if (hasSameLength && getWordText(lexicon, wordId) === thai) {
+    if (hasSameLength && lexicon.getWordText(wordId) === thai) {
       return wordId;
     }
   }

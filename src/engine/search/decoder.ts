@@ -1,9 +1,10 @@
 import { getTransitionCost } from '../lexicon/bigrams';
 import { MarkerId } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
+import { isSameSegment } from '../segments';
 import type { DecodeRequest, Segment } from '../types';
 import { createContextHypothesis, type Hypothesis, type Model } from './hypothesis';
-import { createLattice, isSameSegment, updateLattice, type Lattice } from './lattice';
+import { createLattice, updateLattice, type Lattice } from './lattice';
 
 export type Decoding = Readonly<{
   /** Readings of the whole input that contain the fixed segments, best first. Never empty. */

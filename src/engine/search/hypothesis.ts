@@ -1,10 +1,10 @@
-import { getSeparator } from '../joinSegments';
+import { getSeparator } from '../segments';
 import type { LearnedIndex } from '../learnedIndex';
 import { parseLeftContext } from '../leftContext';
 import { getTransitionCost } from '../lexicon/bigrams';
 import { MarkerId } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
-import { getWordKind, getWordText } from '../lexicon/words';
+import { getWordKind } from '../lexicon/words';
 import { getClauseTypeAfter, getParticleCost, type ClauseType } from '../politeParticles';
 import type { Segment, TextKind } from '../types';
 import { createUniformStyleWeights, updateStyleWeights, type StyleWeights } from './spellingStyle';
@@ -31,7 +31,7 @@ export type Extension = Readonly<{ previous: Hypothesis; match: WordMatch; cost:
 
 export function createContextHypothesis(lexicon: Lexicon, leftContext: string): Hypothesis {
   const contextWordIds = parseLeftContext(lexicon, leftContext);
-  const words = contextWordIds.map((wordId) => getWordText(lexicon, wordId));
+  const words = contextWordIds.map((wordId) => lexicon.getWordText(wordId));
   return {
     previous: null,
     match: createWordMatch(contextWordIds[contextWordIds.length - 1], 0, 0),
@@ -59,7 +59,7 @@ function getTextKind(lexicon: Lexicon, wordId: number): TextKind {
 export function createSegment(lexicon: Lexicon, match: WordMatch, input: string): Segment {
   const roman = input.slice(match.start);
   const kind = getTextKind(lexicon, match.wordId);
-  const thai = match.thai ?? (kind === 'thai' ? getWordText(lexicon, match.wordId) : roman);
+  const thai = match.thai ?? (kind === 'thai' ? lexicon.getWordText(match.wordId) : roman);
   return { start: match.start, end: input.length, roman, thai, kind };
 }
 
@@ -77,7 +77,7 @@ export function createHypothesis(model: Model, extension: Extension, input: stri
       extension.cost +
       style.cost +
       getParticleCost(previous.clauseType, segment.thai) +
-      model.learned.getBoostCost(segment.roman, segment.thai),
+      (segment.kind === 'thai' ? model.learned.getBoostCost(segment.roman, segment.thai) : 0),
     styleWeights: style.weights,
     clauseType: getClauseTypeAfter(previous.clauseType, segment.thai),
   };

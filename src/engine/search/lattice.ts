@@ -1,5 +1,6 @@
 import { Slot } from '../lexicon/format';
 import { ROOT_NODE } from '../lexicon/trie';
+import { isSameSegment } from '../segments';
 import type { DecodeRequest, Segment } from '../types';
 import { createFixedMatch } from './derivedWords';
 import { appendWord, type Hypothesis, type Model } from './hypothesis';
@@ -47,13 +48,6 @@ export function createLattice(context: Hypothesis): Lattice {
     hypotheses: [[context]],
     predecessors: [],
   };
-}
-
-export function isSameSegment(first: Segment | null, second: Segment | null): boolean {
-  if (first === null || second === null) {
-    return first === second;
-  }
-  return first.start === second.start && first.end === second.end && first.thai === second.thai;
 }
 
 function listSteps({ input, boundaries, fixedSegments }: Required<DecodeRequest>): Step[] {

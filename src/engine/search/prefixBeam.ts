@@ -1,7 +1,7 @@
-import { FIRST_SLOT_SYMBOL, LETTER_SYMBOL_OFFSET, SLOT_COUNT } from '../lexicon/format';
+import { FIRST_LETTER_SYMBOL, FIRST_SLOT_SYMBOL, SLOT_COUNT } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
-import { findChild, NO_NODE, ROOT_NODE } from '../lexicon/trie';
-import { HALF_EDITS_PER_EDIT, MAX_HALF_EDITS, MISTYPED_WORD_COST } from '../typos';
+import { findChild, findLetterPath, NO_NODE } from '../lexicon/trie';
+import { HALF_EDITS_PER_EDIT, MAX_HALF_EDITS, REPEATED_TYPO_DISCOUNT } from '../typos';
 
 /** A position in the word trie: the phonemes of one word that the letters from `start` spell. */
 export type Prefix = Readonly<{
@@ -38,15 +38,6 @@ export function groupBySlot(prefixes: readonly Prefix[]): PrefixesBySlot {
   return groups;
 }
 
-function findSpellingNode(lexicon: Lexicon, letters: string): number {
-  let node = ROOT_NODE;
-  for (let index = 0; index < letters.length && node !== NO_NODE; index++) {
-    const symbol = letters.charCodeAt(index) - LETTER_SYMBOL_OFFSET;
-    node = findChild(lexicon.spellingTrieBase, lexicon.spellingTrieLabel, node, symbol);
-  }
-  return node;
-}
-
 /** The decoder's innermost loop, which is why it inlines `findChild`. */
 function extendWithMatches(
   lexicon: Lexicon,
@@ -61,8 +52,7 @@ function extendWithMatches(
 
   for (const prefix of prefixes) {
     const base = wordTrieBase[prefix.node];
-    // Every edited match includes MISTYPED_WORD_COST, which a word pays only once.
-    const discount = prefix.halfEdits > 0 ? MISTYPED_WORD_COST : 0;
+    const discount = prefix.halfEdits > 0 ? REPEATED_TYPO_DISCOUNT : 0;
     const maxMatchCost = beam.costLimit - prefix.estimatedCost - extraCost + discount;
 
     for (let match = firstMatch; match < matchEnd && matchCost[match] <= maxMatchCost; match++) {
@@ -108,11 +98,16 @@ export function extendPrefixes(
   letters: string,
   extraCostBySlot: readonly number[],
 ): void {
-  const spellingNode = findSpellingNode(lexicon, letters);
+  const { spellingTrieBase, spellingTrieLabel } = lexicon;
+  const spellingNode = findLetterPath(
+    spellingTrieBase,
+    spellingTrieLabel,
+    letters,
+    FIRST_LETTER_SYMBOL,
+  );
   if (spellingNode === NO_NODE) {
     return;
   }
-  const { spellingTrieBase, spellingTrieLabel } = lexicon;
   for (let slot = 0; slot < SLOT_COUNT; slot++) {
     const symbol = FIRST_SLOT_SYMBOL + slot;
     const matchNode = findChild(spellingTrieBase, spellingTrieLabel, spellingNode, symbol);

@@ -1,7 +1,7 @@
 import { MAX_COST } from '../cost';
 import { MAX_MATCH_LENGTH } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
-import { getTypoCost, HALF_EDITS_PER_EDIT, MAX_HALF_EDITS } from '../typos';
+import { MAX_HALF_EDITS, REPEATED_TYPO_DISCOUNT, TYPOS } from '../typos';
 import {
   extendPrefixes,
   groupBySlot,
@@ -88,15 +88,15 @@ function findTransposedPrefixes(
   const beam: PrefixBeam = {
     prefixes: [],
     width: MAX_COST,
-    costLimit: costLimit - getTypoCost(HALF_EDITS_PER_EDIT),
+    costLimit: costLimit - TYPOS.transposition.cost,
   };
   for (let start = end - 2; start >= Math.max(tokenStart, end - MAX_MATCH_LENGTH); start--) {
     const spelling = letters.slice(start, end - 2) + letters[end - 1];
     extendColumn(lexicon, beam, columns[start], spelling, tokenStart);
   }
   const transposedPrefixes = beam.prefixes.map((prefix) => {
-    const halfEdits = prefix.halfEdits + HALF_EDITS_PER_EDIT;
-    const editCost = getTypoCost(halfEdits) - getTypoCost(prefix.halfEdits);
+    const halfEdits = prefix.halfEdits + TYPOS.transposition.halfEdits;
+    const editCost = TYPOS.transposition.cost - (prefix.halfEdits > 0 ? REPEATED_TYPO_DISCOUNT : 0);
     return {
       ...prefix,
       spellingCost: prefix.spellingCost + editCost,

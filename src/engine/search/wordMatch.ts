@@ -1,6 +1,6 @@
 import { Slot } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
-import { MAX_STRING_LENGTH } from '../lexicon/words';
+import { MAX_STRING_LENGTH } from '../lexicon/strings';
 import { getAllowedHalfEdits } from '../typos';
 import type { Prefix } from './prefixBeam';
 import type { PrefixColumn } from './prefixColumn';
@@ -19,7 +19,8 @@ export type WordMatch = Readonly<{
   isCompletion: boolean;
 }>;
 
-const COMPLETION_COST = 600;
+const COMPLETION_COST = 550;
+const UNTYPED_PHONEME_COST = 70;
 const MAX_COMPLETION_COUNT = 5;
 
 export function createWordMatch(
@@ -46,16 +47,15 @@ function createEntryMatch(
   lexicon: Lexicon,
   prefix: Prefix,
   entry: number,
-  isCompletion: boolean,
+  completionCost: number,
 ): WordMatch {
-  const completionCost = isCompletion ? COMPLETION_COST : 0;
   return {
     wordId: lexicon.entryWord[entry],
     start: prefix.start,
     spellingCost: prefix.spellingCost + lexicon.entryCost[entry] + completionCost,
     prefix,
     thai: null,
-    isCompletion,
+    isCompletion: completionCost > 0,
   };
 }
 
@@ -76,20 +76,22 @@ export function listWholeWords(lexicon: Lexicon, column: PrefixColumn): WordMatc
       }
       const maxCost = column.costLimit - prefix.startCost - prefix.spellingCost;
       for (; entry < entryEnd && getEntryTotalCost(lexicon, entry) <= maxCost; entry++) {
-        matches.push(createEntryMatch(lexicon, prefix, entry, false));
+        matches.push(createEntryMatch(lexicon, prefix, entry, 0));
       }
     }
   }
   return matches;
 }
 
-/** Follows `bestSymbol` to the most probable entry at or below `startNode`. */
-function findBestEntry(lexicon: Lexicon, startNode: number): number {
-  let node = startNode;
-  for (let depth = 0; depth < MAX_STRING_LENGTH && lexicon.bestSymbol[node] > 0; depth++) {
+/** Follows `bestSymbol` to the most probable word below `prefix`. */
+function completePrefix(lexicon: Lexicon, prefix: Prefix): WordMatch {
+  let node = prefix.node;
+  let phonemeCount = 0;
+  for (; phonemeCount < MAX_STRING_LENGTH && lexicon.bestSymbol[node] > 0; phonemeCount++) {
     node = lexicon.wordTrieBase[node] + lexicon.bestSymbol[node];
   }
-  return lexicon.entryStart[node];
+  const completionCost = COMPLETION_COST + phonemeCount * UNTYPED_PHONEME_COST;
+  return createEntryMatch(lexicon, prefix, lexicon.entryStart[node], completionCost);
 }
 
 /** The most probable Thai words that the unedited prefixes of `column` begin. */
@@ -109,5 +111,5 @@ export function listCompletions(lexicon: Lexicon, column: PrefixColumn): WordMat
   return incompletePrefixes
     .sort((first, second) => first.estimatedCost - second.estimatedCost)
     .slice(0, MAX_COMPLETION_COUNT)
-    .map((prefix) => createEntryMatch(lexicon, prefix, findBestEntry(lexicon, prefix.node), true));
+    .map((prefix) => completePrefix(lexicon, prefix));
 }

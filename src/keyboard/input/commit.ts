@@ -1,3 +1,4 @@
+import { isSameSegment } from '../../engine/segments';
 import type { Segment } from '../../engine/types';
 import { appendRawText, applyWordLimit, diffRuns } from './commitChange';
 import {
@@ -9,7 +10,7 @@ import {
 } from './composition';
 import type { Token } from './latinToken';
 import { listPicks } from './picks';
-import { extendRun, isSameSegment, type Run } from './run';
+import { extendRun, type Run } from './run';
 import { getSeparator } from './spacing';
 import {
   IDLE_STATE,

@@ -1,4 +1,4 @@
-import { joinSegments } from '../../engine/joinSegments';
+import { joinSegments } from '../../engine/segments';
 import type { Candidate, Engine, Segment } from '../../engine/types';
 import { countAddedWords } from './commitChange';
 import { endsInLatinToken } from './latinToken';

@@ -1,5 +1,5 @@
+import { isSameSegment } from '../../engine/segments';
 import type { Segment } from '../../engine/types';
-import { isSameSegment } from './run';
 
 type PickedText = Readonly<{ roman: string; thai: string }>;
 

@@ -1,3 +1,4 @@
+import { isSameSegment } from '../../engine/segments';
 import type { DecodeRequest, Segment } from '../../engine/types';
 import { formatSegments } from './spacing';
 
@@ -39,10 +40,6 @@ export function createRequest(run: Run, buffer: string): Required<DecodeRequest>
 export function getTextAfter(run: Run, segmentCount: number, autoSpace: boolean): string {
   const prefix = formatSegments(run.leftContext, run.segments.slice(0, segmentCount), autoSpace);
   return run.text.slice(prefix.length);
-}
-
-export function isSameSegment(first: Segment, second: Segment | undefined): boolean {
-  return first.start === second?.start && first.end === second.end && first.thai === second.thai;
 }
 
 /** The number of the run's leading segments that the reading `segments` leaves as they are. */

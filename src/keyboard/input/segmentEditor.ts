@@ -1,6 +1,7 @@
+import { isSameSegment } from '../../engine/segments';
 import type { Engine, Segment } from '../../engine/types';
 import { decodeWithSegments } from './composition';
-import { countUnchangedSegments, createRequest, isSameSegment } from './run';
+import { countUnchangedSegments, createRequest } from './run';
 import type { CompositionInput, SegmentEditor } from './state';
 
 const OPTION_COUNT = 48;

@@ -1,7 +1,7 @@
-import { joinSegments } from '../../engine/joinSegments';
+import { isSameSegment, joinSegments } from '../../engine/segments';
 import type { Candidate } from '../../engine/types';
 import { getChangedSegments } from './composition';
-import { isSameSegment, type Run } from './run';
+import type { Run } from './run';
 import type { InputState, SegmentEditor, TypingContext } from './state';
 import { getSuggestions } from './suggestions';
 import type { InputPanel, InputSnapshot } from './types';

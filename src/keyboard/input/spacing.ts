@@ -1,4 +1,4 @@
-import { joinSegments } from '../../engine/joinSegments';
+import { joinSegments } from '../../engine/segments';
 import type { Segment, TextKind } from '../../engine/types';
 
 /** Thai letters and marks, without the baht sign and the digits. */

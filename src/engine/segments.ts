@@ -17,3 +17,10 @@ export function joinSegments(segments: readonly Segment[], autoSpace: boolean): 
   }
   return text;
 }
+
+export function isSameSegment(first: Segment | null, second: Segment | null | undefined): boolean {
+  if (!first || !second) {
+    return !first && !second;
+  }
+  return first.start === second.start && first.end === second.end && first.thai === second.thai;
+}
