@@ -5,7 +5,7 @@ import type { FileStore } from '../storage/services';
 import type { LearnedWord } from './learnedWords';
 
 /** The app's deletion requests. Times are epoch milliseconds. */
-export type Deletions = Readonly<{
+type Deletions = Readonly<{
   /** The time of the latest Clear all; 0 when there was none. */
   clearedAt: number;
   tombstones: readonly Readonly<{ id: string; deletedAt: number }>[];

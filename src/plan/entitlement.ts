@@ -7,14 +7,14 @@ const UNLOCK_SOURCES = ['purchase', 'restore', 'code', 'legacy'] as const;
 export type UnlockSource = (typeof UNLOCK_SOURCES)[number];
 
 /** What the store verified about one transaction. A legacy purchase has no `transactionId`. */
-export type VerifiedUnlock = Readonly<{
+type VerifiedUnlock = Readonly<{
   source: UnlockSource;
   transactionId: string | null;
   isRefunded: boolean;
 }>;
 
 /** Times are epoch milliseconds. A refunded grant is kept, so that it overrides cached copies. */
-export type Grant = VerifiedUnlock & Readonly<{ unlockedAt: number; lastVerifiedAt: number }>;
+type Grant = VerifiedUnlock & Readonly<{ unlockedAt: number; lastVerifiedAt: number }>;
 
 export type Entitlement = Readonly<{
   grants: readonly Grant[];
@@ -25,7 +25,7 @@ export type Entitlement = Readonly<{
 export const EMPTY_ENTITLEMENT: Entitlement = { grants: [], isReceiptChecked: false };
 
 /** Written by the app. */
-export const ENTITLEMENT_FILE: RecordFile<Entitlement> = {
+const ENTITLEMENT_FILE: RecordFile<Entitlement> = {
   fileName: 'entitlement.json',
   version: 1,
   schema: v.object({

@@ -20,7 +20,7 @@ export type Trial = Readonly<{ startedAt: number; lastSeenAt: number }>;
 type TrialStorage = Readonly<{ groupFiles: FileStore; keychain: Keychain }>;
 
 /** Written by the keyboard, and mirrored to the keychain. */
-export const TRIAL_FILE: RecordFile<Trial> = {
+const TRIAL_FILE: RecordFile<Trial> = {
   fileName: 'trial.json',
   version: 1,
   schema: v.object({ startedAt: v.number(), lastSeenAt: v.number() }),

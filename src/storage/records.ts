@@ -11,7 +11,7 @@ export type RecordFile<Value> = Readonly<{
 }>;
 
 /** `unreadable` is an I/O error, which may be temporary; `invalid` is malformed contents. */
-export type ReadResult<Value> = Readonly<
+type ReadResult<Value> = Readonly<
   | { status: 'valid'; value: Value }
   | { status: 'missing' | 'unreadable' | 'invalid' | 'newerVersion'; value: null }
 >;

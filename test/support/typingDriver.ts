@@ -15,7 +15,7 @@ const SPECIAL_KEY_ACTIONS: Readonly<Record<string, InputAction | undefined>> = {
   '⌫': { kind: 'pressBackspace', isRepeat: false },
 };
 
-export type TypingDriverOptions = Readonly<{
+type TypingDriverOptions = Readonly<{
   lexicon: ArrayBuffer;
   /** Pass the same device again to simulate another keyboard process. */
   device?: FakeDevice;

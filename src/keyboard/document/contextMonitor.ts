@@ -14,7 +14,7 @@ const LATE_CONTEXT_TIMEOUT_MS = 1000;
 type ExpectedText = Readonly<{ leftText: string | null; markedText: string }>;
 
 /** Decides whether the field's context is trusted, and whether the host app changed the field. */
-export type ContextMonitor = Readonly<{
+type ContextMonitor = Readonly<{
   /** Accepts the field as it is now. Trust survives only in the same identified document. */
   reset(): void;
   runEdit<Result>(edit: () => Result): Result;

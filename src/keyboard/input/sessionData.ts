@@ -10,7 +10,7 @@ import type { InputSnapshot } from './types';
 const SAVE_INTERVAL_MS = 1000;
 
 /** Everything that an input session loads from storage and saves to it. */
-export type SessionData = Readonly<{
+type SessionData = Readonly<{
   plan: KeyboardPlan;
   learning: KeyboardLearning;
   /** Null while the lexicon cannot be loaded. */

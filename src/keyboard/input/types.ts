@@ -25,7 +25,7 @@ export type InputAction = Readonly<
   | { kind: 'pressLimitBanner' }
 >;
 
-export type GlossedText = Readonly<{ text: string; gloss: string | null }>;
+type GlossedText = Readonly<{ text: string; gloss: string | null }>;
 
 export type InputPanel = Readonly<
   | { kind: 'grid'; candidates: readonly (GlossedText & Readonly<{ words: readonly string[] }>)[] }
