@@ -19,6 +19,7 @@ function createScreenScenarios(prefix: string, options: PageOptions): Scenario[]
     { name: 'onboarding', onboardingStep: 'setup' },
     { name: 'try-it', onboardingStep: 'tryIt', run: (page) => typeOnKeyboard(page, 'kinkhao') },
     { name: 'home' },
+    { name: 'setup', run: (page) => tapButton(page, strings.setup.title) },
     { name: 'unlock', run: (page) => tapButton(page, strings.unlock.title) },
     { name: 'settings', run: (page) => openTab(page, strings.settings.title) },
     { name: 'learned-words', run: (page) => openTab(page, strings.learnedWords.title) },

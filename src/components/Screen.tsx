@@ -17,6 +17,8 @@ export const COLUMN_STYLE: ViewStyle = {
 
 type Props = Readonly<{
   children: ReactNode;
+  /** Stays at the top while the content scrolls. */
+  header?: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
 }>;
@@ -28,22 +30,23 @@ function useBottomPadding(): ViewStyle {
   return { paddingBottom: SPACING.lg + (hasTabBar ? 0 : bottom) };
 }
 
-/** The safe area and footer, for a screen that brings its own scrolling list. */
-export function ScreenFrame({ children, footer }: Props): ReactElement {
+/** The safe area, header and footer, for a screen that brings its own scrolling list. */
+export function ScreenFrame({ children, header, footer }: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   return (
     <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      {header !== undefined && <View style={[COLUMN_STYLE, styles.header]}>{header}</View>}
       {children}
       {footer !== undefined && <View style={[COLUMN_STYLE, bottomPadding]}>{footer}</View>}
     </View>
   );
 }
 
-export function Screen({ children, footer }: Props): ReactElement {
+export function Screen({ children, header, footer }: Props): ReactElement {
   const bottomPadding = useBottomPadding();
   return (
-    <ScreenFrame footer={footer}>
+    <ScreenFrame header={header} footer={footer}>
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
@@ -61,5 +64,6 @@ export function Screen({ children, footer }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  header: { paddingBottom: SPACING.sm },
   content: { flexGrow: 1, gap: SPACING.lg },
 });

@@ -20,6 +20,7 @@ export const THAI_STRINGS: AppStrings = {
     title: 'ติดตั้งแป้นพิมพ์',
     headline: 'พิมพ์คาราโอเกะ\nได้เป็นภาษาไทย',
     next: 'ถัดไป',
+    path: { label: 'ไปที่เมนูนี้', settings: 'การตั้งค่า', keyboards: 'แป้นพิมพ์' },
     addKeyboard: 'เพิ่มแป้นพิมพ์',
     addKeyboardDetail: 'ในการตั้งค่า แตะ “แป้นพิมพ์” แล้วเปิด Pimdai',
     allowFullAccess: 'อนุญาตให้เข้าถึงแบบเต็ม',

@@ -32,8 +32,7 @@ export function AboutScreen(): ReactElement {
   const { about, common } = useStrings();
   const { appVersion } = useStores().services;
   return (
-    <Screen>
-      <ScreenHeader title={about.title} leading={<BackButton />} />
+    <Screen header={<ScreenHeader title={about.title} leading={<BackButton />} />}>
       <Card style={styles.product}>
         <Logo size={64} />
         <View style={styles.productText}>

@@ -47,6 +47,7 @@ function summarizeFreePlan(
   { home }: AppStrings,
 ): PlanSummary {
   const isAtLimit = wordsUsed === DAILY_WORD_LIMIT;
+  const mayBeOutOfDate = setup.hasFullAccess === false && setup.isKeyboardAdded !== false;
   const usageDetail = isAtLimit ? home.limitReached : home.freeDetail;
   return {
     label: home.freeLabel,
@@ -54,7 +55,7 @@ function summarizeFreePlan(
     unit: home.wordsToday,
     meter: { filledCount: wordsUsed, segmentCount: DAILY_WORD_LIMIT, isWarning: isAtLimit },
     detail: trialState === 'ended' ? usageDetail : home.needsFullAccess,
-    footnote: setup.hasFullAccess === false ? home.outOfDate : undefined,
+    footnote: mayBeOutOfDate ? home.outOfDate : undefined,
   };
 }
 

@@ -1,6 +1,12 @@
 import { memo, type ReactElement, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  type SharedValue,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -9,9 +15,21 @@ import { useTheme } from '../../hooks/useTheme';
 import type { LearnedWord } from '../../learning/learnedWords';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/metrics';
 
-function DeleteAction({ onPress }: Readonly<{ onPress(): void }>): ReactElement {
+type DeleteActionProps = Readonly<{
+  /** The row's horizontal offset, which Swipeable passes only to its actions. */
+  translation: SharedValue<number>;
+  /** Receives the width that the swipe has uncovered. */
+  revealedWidth: SharedValue<number>;
+  onPress(): void;
+}>;
+
+function DeleteAction({ translation, revealedWidth, onPress }: DeleteActionProps): ReactElement {
   const { colors } = useTheme();
   const strings = useStrings().learnedWords;
+  useAnimatedReaction(
+    () => translation.get(),
+    (offset) => revealedWidth.set(Math.max(0, -offset)),
+  );
   // VoiceOver uses the row's own Delete action instead of this button behind the row.
   return (
     <Pressable
@@ -36,10 +54,17 @@ type ContentProps = Readonly<{
   onDelete(word: LearnedWord): void;
 }>;
 
-function RowContent({ word, lastUsedText, onDelete }: ContentProps): ReactElement {
+function RowContent({
+  word,
+  lastUsedText,
+  revealedWidth,
+  onDelete,
+}: ContentProps & Pick<DeleteActionProps, 'revealedWidth'>): ReactElement {
   const { colors } = useTheme();
   const strings = useStrings().learnedWords;
   const picksText = strings.pickCount(word.picks);
+  // The word stays in place while the row slides, so that the user sees what will be deleted.
+  const swipeInset = useAnimatedStyle(() => ({ paddingLeft: revealedWidth.get() }));
   return (
     <View
       accessible
@@ -48,12 +73,12 @@ function RowContent({ word, lastUsedText, onDelete }: ContentProps): ReactElemen
       onAccessibilityAction={() => onDelete(word)}
       style={[styles.content, { backgroundColor: colors.surface }]}
     >
-      <View style={styles.spelling}>
+      <Animated.View style={[styles.spelling, swipeInset]}>
         <AppText variant="word">{word.thai}</AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {word.roman}
         </AppText>
-      </View>
+      </Animated.View>
       <View style={styles.usage}>
         <AppText variant="smallLabel">{picksText}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -81,6 +106,7 @@ export const LearnedWordRow = memo(function LearnedWordRow({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const revealedWidth = useSharedValue(0);
 
   function handleDeletePress(): void {
     swipeableRef.current?.close();
@@ -92,7 +118,13 @@ export const LearnedWordRow = memo(function LearnedWordRow({
       ref={swipeableRef}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => onSwipeStart(swipeableRef.current)}
-      renderRightActions={() => <DeleteAction onPress={handleDeletePress} />}
+      renderRightActions={(_progress, translation) => (
+        <DeleteAction
+          translation={translation}
+          revealedWidth={revealedWidth}
+          onPress={handleDeletePress}
+        />
+      )}
       containerStyle={[
         styles.row,
         isFirst && styles.firstRow,
@@ -100,7 +132,7 @@ export const LearnedWordRow = memo(function LearnedWordRow({
         { borderColor: colors.border },
       ]}
     >
-      <RowContent {...content} />
+      <RowContent {...content} revealedWidth={revealedWidth} />
     </Swipeable>
   );
 });

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -16,6 +17,7 @@ import { TypingExample } from './TypingExample';
 export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>): ReactElement {
   const strings = useStrings();
   const { setup } = usePlan();
+  const isShortWindow = useIsShortWindow();
   const actions = (
     <SetupActions
       isComplete={isSetupComplete(setup)}
@@ -32,7 +34,7 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
       <AppText variant="title" role="heading">
         {strings.setup.headline}
       </AppText>
-      <TypingExample />
+      {!isShortWindow && <TypingExample />}
       <SetupSteps setup={setup} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import type { StackScreenProps } from '../../navigation/routes';
+import { SettingsPath } from './SettingsPath';
 import { SetupActions } from './SetupActions';
 import { isSetupComplete, SetupSteps } from './SetupSteps';
 
@@ -22,11 +23,14 @@ export function SetupScreen({ navigation }: StackScreenProps<'Setup'>): ReactEle
     />
   );
   return (
-    <Screen footer={actions}>
-      <ScreenHeader title={strings.setup.title} leading={<BackButton />} />
+    <Screen
+      header={<ScreenHeader title={strings.setup.title} leading={<BackButton />} />}
+      footer={actions}
+    >
       {isComplete && (
         <Notice tone="success" icon="checkmark-circle" message={strings.setup.complete} />
       )}
+      <SettingsPath />
       <SetupSteps setup={setup} />
     </Screen>
   );

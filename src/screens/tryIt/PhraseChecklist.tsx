@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -10,11 +10,15 @@ import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { PRACTICE_PHRASES, type PracticePhrase } from './practicePhrases';
 
+/** The longest phrase with its padding, at the default text size. */
+const MIN_PHRASE_WIDTH = 124;
+
 type PhraseProps = Readonly<{ phrase: PracticePhrase; isTyped: boolean }>;
 
 function Phrase({ phrase, isTyped }: PhraseProps): ReactElement {
   const { colors } = useTheme();
   const strings = useStrings().tryIt;
+  const { fontScale } = useWindowDimensions();
   const meaning = strings.meanings[phrase.id];
   const colorStyle = isTyped
     ? { backgroundColor: colors.successBackground, borderColor: colors.successBackground }
@@ -23,7 +27,7 @@ function Phrase({ phrase, isTyped }: PhraseProps): ReactElement {
     <Panel
       accessible
       aria-label={`${phrase.roman}, ${isTyped ? strings.phraseTyped : meaning}`}
-      style={[styles.phrase, colorStyle]}
+      style={[styles.phrase, { minWidth: MIN_PHRASE_WIDTH * fontScale }, colorStyle]}
     >
       <View>
         <AppText variant="smallLabel">{phrase.roman}</AppText>
@@ -68,7 +72,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   phrase: {
     flexGrow: 1,
-    minWidth: '48%',
+    flexBasis: '40%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,

@@ -7,11 +7,16 @@ import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { getFontStyle } from '../../theme/typography';
 
-type Props = Readonly<{ TextField: TextFieldComponent; onChangeText(text: string): void }>;
+type Props = Readonly<{
+  TextField: TextFieldComponent;
+  isCompact: boolean;
+  onChangeText(text: string): void;
+}>;
 
 /** Uncontrolled and memoized: rendering a `TextInput` during input can discard its marked text. */
 export const PracticeField = memo(function PracticeField({
   TextField,
+  isCompact,
   onChangeText,
 }: Props): ReactElement {
   const { colors, colorScheme } = useTheme();
@@ -33,7 +38,7 @@ export const PracticeField = memo(function PracticeField({
       placeholder={strings.placeholder}
       placeholderTextColor={colors.textTertiary}
       selectionColor={colors.accent}
-      style={[styles.field, colorStyle]}
+      style={[styles.field, isCompact && styles.compact, colorStyle]}
     />
   );
 });
@@ -43,9 +48,9 @@ const styles = StyleSheet.create({
     ...getFontStyle('field', 'thai'),
     minHeight: 104,
     paddingHorizontal: SPACING.card,
-    paddingTop: SPACING.panel,
-    paddingBottom: SPACING.panel,
+    paddingVertical: SPACING.panel,
     borderWidth: 1.5,
     borderRadius: RADIUS.card,
   },
+  compact: { minHeight: 0, paddingVertical: SPACING.sm, borderRadius: RADIUS.panel },
 });

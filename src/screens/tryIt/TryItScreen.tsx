@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { TextFieldComponent } from '../../components/textField';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import { returnToTabs, type StackScreenProps } from '../../navigation/routes';
@@ -34,6 +35,8 @@ export function TryItScreen({ navigation, TextField }: Props): ReactElement {
     (text: string) => setTypedPhrases((phrases) => addTypedPhrases(phrases, text)),
     [],
   );
+  const isShortWindow = useIsShortWindow();
+  const hint = <Hint isPracticeComplete={typedPhrases.length === PRACTICE_PHRASES.length} />;
   return (
     <Screen>
       <ScreenHeader
@@ -42,8 +45,13 @@ export function TryItScreen({ navigation, TextField }: Props): ReactElement {
           <Button label={strings.common.done} isCompact onPress={() => returnToTabs(navigation)} />
         }
       />
-      <Hint isPracticeComplete={typedPhrases.length === PRACTICE_PHRASES.length} />
-      <PracticeField TextField={TextField} onChangeText={handleTextChange} />
+      {!isShortWindow && hint}
+      <PracticeField
+        TextField={TextField}
+        isCompact={isShortWindow}
+        onChangeText={handleTextChange}
+      />
+      {isShortWindow && hint}
       <PhraseChecklist typedPhrases={typedPhrases} />
     </Screen>
   );

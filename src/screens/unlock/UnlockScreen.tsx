@@ -9,6 +9,7 @@ import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import { returnToTabs, type StackScreenProps } from '../../navigation/routes';
@@ -28,6 +29,7 @@ function Benefits(): ReactElement {
 
 export function UnlockScreen({ navigation }: StackScreenProps<'Unlock'>): ReactElement {
   const strings = useStrings();
+  const isShortWindow = useIsShortWindow();
   const isUnlocked = usePlan().plan.kind === 'unlocked';
   const [wasUnlockedOnOpen] = useState(isUnlocked);
   const isAlreadyUnlocked = isUnlocked && wasUnlockedOnOpen;
@@ -42,14 +44,14 @@ export function UnlockScreen({ navigation }: StackScreenProps<'Unlock'>): ReactE
   return (
     <Screen>
       <View style={styles.toolbar}>
-        <Logo size={60} />
+        <Logo size={isShortWindow ? 44 : 60} />
         <IconButton icon="close" label={strings.common.close} onPress={navigation.goBack} />
       </View>
       <ScreenHeader
         overline={isAlreadyUnlocked ? strings.home.planLabel : strings.unlock.title}
         title={isAlreadyUnlocked ? strings.unlock.unlockedHeadline : strings.unlock.headline}
       />
-      <Benefits />
+      {!isShortWindow && <Benefits />}
       {isAlreadyUnlocked ? (
         <Card>
           <Notice tone="success" icon="checkmark-circle" message={strings.unlock.alreadyUnlocked} />
@@ -58,6 +60,7 @@ export function UnlockScreen({ navigation }: StackScreenProps<'Unlock'>): ReactE
       ) : (
         <PurchaseControls />
       )}
+      {isShortWindow && <Benefits />}
     </Screen>
   );
 }
