@@ -8,6 +8,9 @@ const KEY_LABELS: Readonly<Record<string, RegExp | undefined>> = {
   '\b': /^(Delete|ลบ)$/,
 };
 
+/** Chromium turns a shorter touch into a click on whatever is under it when it ends. */
+const LONG_PRESS_DURATION_MS = 1200;
+
 export function getKey(page: Page, accessibilityLabel: string | RegExp): Locator {
   return page.getByTestId('keys').getByLabel(accessibilityLabel, { exact: true }).first();
 }
@@ -27,7 +30,9 @@ export async function getFieldText(page: Page): Promise<string> {
 /** Taps keys of the visible page. A space is Space and `\b` is Backspace. */
 export async function typeOnKeyboard(page: Page, text: string): Promise<void> {
   for (const character of text) {
-    await getKey(page, KEY_LABELS[character] ?? character).tap();
+    // `Locator.tap` would wait two frames before each key.
+    const { x, y } = await getCenter(getKey(page, KEY_LABELS[character] ?? character));
+    await page.touchscreen.tap(x, y);
   }
 }
 
@@ -57,6 +62,7 @@ export class Touchscreen {
 export async function openSegmentEditor(page: Page): Promise<void> {
   const touchscreen = await Touchscreen.connect(page);
   await touchscreen.sendTouches('touchStart', [await getCenter(getCandidate(page, 0))]);
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   await page.getByTestId('candidate-panel').waitFor();
   await touchscreen.sendTouches('touchEnd', []);
 }

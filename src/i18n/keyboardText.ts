@@ -17,6 +17,7 @@ const ENGLISH_TEXT = {
   },
   tabLabel: 'tab',
   cancelLabel: 'Cancel',
+  hint: 'Type Thai the way it sounds',
   banners: {
     limitReached: `Today's ${DAILY_WORD_LIMIT} free Thai words are used. Unlock in the app.`,
     openAppManually: 'Open Pimdai from your Home Screen to unlock.',
@@ -65,9 +66,11 @@ const THAI_TEXT: KeyboardText = {
   },
   tabLabel: 'แท็บ',
   cancelLabel: 'ยกเลิก',
+  hint: 'พิมพ์ไทยตามเสียงได้เลย',
   banners: {
-    limitReached: `วันนี้ใช้ฟรีครบ ${DAILY_WORD_LIMIT} คำแล้ว ปลดล็อกได้ในแอป`,
-    openAppManually: 'เปิดแอป Pimdai จากหน้าจอโฮมเพื่อปลดล็อก',
+    // Thai wraps between any two words, so these name their own line break.
+    limitReached: `วันนี้ใช้ฟรีครบ ${DAILY_WORD_LIMIT} คำแล้ว\nปลดล็อกได้ในแอป`,
+    openAppManually: 'เปิดแอป Pimdai\nเพื่อปลดล็อก',
   },
   notices: {
     fullAccess: 'เปิดการเข้าถึงแบบเต็มเพื่อใช้ฟรี 1 สัปดาห์',

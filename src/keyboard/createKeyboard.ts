@@ -17,6 +17,7 @@ export function createKeyboard(host: KeyboardHost): Keyboard {
   let environment = STANDARD_PHONE_ENVIRONMENT;
   let isVisible = false;
   let hasNoticeStrip = false;
+  let hasComposed = false;
   let renderedViewModel: KeyboardViewModel | null = null;
 
   const session = createInputSession(host, renderChanges);
@@ -31,9 +32,14 @@ export function createKeyboard(host: KeyboardHost): Keyboard {
   });
 
   function getViewState(): ViewState {
-    const snapshot = session.getSnapshot();
-    const touchState = touchTracker.getState();
-    return { environment, hasNoticeStrip, snapshot, keyState: keyController.state, touchState };
+    return {
+      environment,
+      hasNoticeStrip,
+      hasComposed,
+      snapshot: session.getSnapshot(),
+      keyState: keyController.state,
+      touchState: touchTracker.getState(),
+    };
   }
 
   function getLayout(): KeyLayout {
@@ -44,7 +50,9 @@ export function createKeyboard(host: KeyboardHost): Keyboard {
     if (!isVisible) {
       return;
     }
-    keyController.synchronizeWithField(session.getSnapshot());
+    const snapshot = session.getSnapshot();
+    hasComposed ||= snapshot.rawText !== '';
+    keyController.synchronizeWithField(snapshot);
     const viewModel = viewBuilder.buildViewModel(getViewState());
     const update = diffViewModels(renderedViewModel, viewModel);
     renderedViewModel = viewModel;
@@ -68,6 +76,7 @@ export function createKeyboard(host: KeyboardHost): Keyboard {
     touchTracker.cancelTouches();
     session.handleAppearance();
     keyController.resetState();
+    hasComposed = false;
     // Decided once, so that the height stays constant. The other notice comes with an empty bar.
     hasNoticeStrip = session.getSnapshot().notice === 'fullAccess';
     // Each appearance has new native views, which need every section.

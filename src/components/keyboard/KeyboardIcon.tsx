@@ -16,7 +16,7 @@ const GLYPHS: Readonly<Record<IconName, Glyph>> = {
   'chevron.down': { ionicon: 'chevron-down' },
   'chevron.right': { ionicon: 'chevron-forward' },
   'chevron.up': { ionicon: 'chevron-up' },
-  'delete.left': { ionicon: 'backspace-outline' },
+  'delete.left': { material: 'backspace-outline' },
   globe: { ionicon: 'globe-outline' },
   'info.circle': { ionicon: 'information-circle-outline' },
   'keyboard.chevron.compact.down': { material: 'keyboard-close-outline' },

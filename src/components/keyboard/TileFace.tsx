@@ -77,7 +77,7 @@ function TileText({ tile, tileStyle, contentOpacity }: TileFaceProps): ReactElem
           numberOfLines={1}
           style={[
             getTextStyle(caption, tileStyle.captionFontSize, 'regular', tileStyle.captionColor),
-            styles.centered,
+            styles.caption,
           ]}
         >
           {caption}
@@ -110,5 +110,7 @@ const styles = StyleSheet.create({
   surface: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
+  // Overlaps the space that a Thai line keeps below its lowest marks.
+  caption: { marginTop: -2, marginBottom: 2, textAlign: 'center' },
   divider: { position: 'absolute', right: 0, width: 1 },
 });

@@ -7,12 +7,16 @@ type SizeClass = Readonly<{
   rowGap: number;
   columnGap: number;
   barHeight: number;
+  candidateHeight: number;
+  bannerHeight: number;
   /** Of a tile with a caption: a segment, an option or an expanded candidate. */
   wordTileHeight: number;
   characterFontSize: number;
   modifierFontSize: number;
   /** Of the banner and the notices. */
   messageFontSize: number;
+  /** The largest Dynamic Type multiplier at which stacked Thai marks still fit their tiles. */
+  maxFontScale: number;
 }>;
 
 export type KeyboardMetrics = SizeClass &
@@ -24,14 +28,18 @@ const PHONE_PORTRAIT: SizeClass = {
   rowGap: 11,
   columnGap: 6,
   barHeight: 54,
+  candidateHeight: 40,
+  bannerHeight: 42,
   wordTileHeight: 58,
   characterFontSize: 23,
   modifierFontSize: 15,
   messageFontSize: 12,
+  maxFontScale: 1.2,
 };
 const LARGE_PHONE_PORTRAIT: SizeClass = { ...PHONE_PORTRAIT, keyHeight: 45 };
 const SMALL_PHONE_PORTRAIT: SizeClass = {
   ...PHONE_PORTRAIT,
+  bannerHeight: 46,
   characterFontSize: 21,
   modifierFontSize: 13,
   messageFontSize: 11,
@@ -41,8 +49,11 @@ const PHONE_LANDSCAPE: SizeClass = {
   keyHeight: 32,
   rowGap: 8,
   barHeight: 44,
-  wordTileHeight: 50,
+  candidateHeight: 36,
+  bannerHeight: 40,
+  wordTileHeight: 48,
   characterFontSize: 20,
+  maxFontScale: 1,
 };
 const FLOATING: SizeClass = { ...SMALL_PHONE_PORTRAIT, keyHeight: 38.5, rowGap: 16, barHeight: 49 };
 const TABLET_PORTRAIT: SizeClass = {
@@ -51,10 +62,13 @@ const TABLET_PORTRAIT: SizeClass = {
   rowGap: 9,
   columnGap: 10,
   barHeight: 54,
+  candidateHeight: 40,
+  bannerHeight: 44,
   wordTileHeight: 64,
   characterFontSize: 23,
   modifierFontSize: 16,
   messageFontSize: 13,
+  maxFontScale: 1.25,
 };
 const TABLET_LANDSCAPE: SizeClass = {
   ...TABLET_PORTRAIT,
@@ -75,8 +89,6 @@ const MIN_WIDE_LAYOUT_WIDTH = 500;
 
 const CANDIDATE_FONT_SIZE = 20;
 const CAPTION_FONT_SIZE = 11;
-/** The largest Dynamic Type multiplier at which stacked Thai marks fit the candidate bar. */
-const MAX_FONT_SCALE = 1.2;
 
 function selectSizeClass({ width, idiom, orientation }: KeyboardEnvironment): SizeClass {
   if (idiom === 'tablet') {
@@ -95,9 +107,10 @@ function selectSizeClass({ width, idiom, orientation }: KeyboardEnvironment): Si
 }
 
 export function selectMetrics(environment: KeyboardEnvironment): KeyboardMetrics {
-  const fontScale = Math.min(Math.max(environment.fontScale, 1), MAX_FONT_SCALE);
+  const sizeClass = selectSizeClass(environment);
+  const fontScale = Math.min(Math.max(environment.fontScale, 1), sizeClass.maxFontScale);
   return {
-    ...selectSizeClass(environment),
+    ...sizeClass,
     width: Math.max(environment.width, MIN_WIDTH),
     candidateFontSize: Math.round(CANDIDATE_FONT_SIZE * fontScale),
     captionFontSize: Math.round(CAPTION_FONT_SIZE * fontScale),

@@ -1,12 +1,9 @@
-import { KEYBOARD_TEXT } from '../../i18n/keyboardText';
 import { STANDARD_PHONE_ENVIRONMENT } from '../events';
 import type { InputSnapshot } from '../input/types';
-import { selectMetrics } from '../layout/metrics';
-import { createRegions } from '../layout/regions';
 import { createCandidateBar } from './candidateBar';
+import { createDisplayContext } from './displayContext';
 import { SAMPLE_SNAPSHOT } from './previewViewModel';
 
-const METRICS = selectMetrics(STANDARD_PHONE_ENVIRONMENT);
 const IDLE = { rawText: '', candidates: [], candidateWords: [] };
 const AT_LIMIT = {
   rawText: 'recieve',
@@ -16,15 +13,29 @@ const AT_LIMIT = {
   banner: 'limitReached',
 } as const;
 
-function createBar(overrides: Partial<InputSnapshot>) {
-  const regions = createRegions(METRICS, overrides.notice === 'fullAccess');
-  return createCandidateBar(
-    { ...SAMPLE_SNAPSHOT, ...overrides },
-    METRICS,
-    regions,
-    KEYBOARD_TEXT.en,
+function createBar(overrides: Partial<InputSnapshot>, { hasComposed = true } = {}) {
+  const display = createDisplayContext(
+    STANDARD_PHONE_ENVIRONMENT,
+    overrides.notice === 'fullAccess',
   );
+  return createCandidateBar({ ...SAMPLE_SNAPSHOT, ...overrides }, display, hasComposed);
 }
+
+test('an empty bar shows a hint before the first word', () => {
+  const [{ tile }] = createBar(IDLE, { hasComposed: false }).accessories;
+
+  expect(tile.label).toBe('Type Thai the way it sounds');
+});
+
+test('the hint does not return between words', () => {
+  expect(createBar(IDLE).accessories).toEqual([]);
+});
+
+test('a field without conversion has no hint', () => {
+  expect(createBar({ ...IDLE, mode: 'plainLatin' }, { hasComposed: false }).accessories).toEqual(
+    [],
+  );
+});
 
 test('the raw text precedes the candidates, of which the first is highlighted', () => {
   expect(createBar({}).row.tiles.map(({ label, styleName }) => [label, styleName])).toEqual([

@@ -1,19 +1,18 @@
 import type { KeyboardText } from '../../i18n/keyboardText';
 import type { InputSnapshot } from '../input/types';
-import type { KeyboardMetrics } from '../layout/metrics';
-import { insetFrame, splitFrame, type Regions } from '../layout/regions';
+import { insetFrame, splitFrame } from '../layout/regions';
 import { createRowTiles } from './candidateTiles';
-import type { CandidateBar, Frame, FramedTile, Tile } from './viewModel';
+import type { DisplayContext } from './displayContext';
+import type { CandidateBar, FramedTile, Tile } from './viewModel';
 
 const MIN_TOUCH_TARGET = 44;
 const LONG_PRESS_DURATION_MS = 400;
 const CANDIDATE_SPACING = 4;
 const FADE_WIDTH = 16;
-const BAR_TILE_HEIGHT = 40;
 /** The banner leaves this width for the raw text and the English guess where it can. */
 const ROW_WIDTH_BESIDE_BANNER = 170;
-/** Its text takes two lines at the minimum width and one at the maximum. */
-const MIN_BANNER_WIDTH = 196;
+/** Its text takes three lines at the minimum width and one at the maximum. */
+const MIN_BANNER_WIDTH = 160;
 const MAX_BANNER_WIDTH = 410;
 
 export function createNoticeTile(label: string): Tile {
@@ -37,67 +36,76 @@ function createGridToggleTile(isGridOpen: boolean, { accessibility }: KeyboardTe
   };
 }
 
-/** The tile at the bar's trailing edge and the width that it takes, if there is one. */
+/** The tile at the bar's trailing edge and its size, if there is one. */
 function selectTrailingTile(
   { panel, banner, candidates }: InputSnapshot,
-  barWidth: number,
-  text: KeyboardText,
-): Readonly<{ tile: Tile; width: number }> | null {
+  { metrics, text }: DisplayContext,
+): Readonly<{ tile: Tile; width: number; height: number }> | null {
   if (panel?.kind === 'segmentEditor') {
     return null;
   }
   if (banner !== null && panel === null) {
-    const freeWidth = barWidth - ROW_WIDTH_BESIDE_BANNER;
+    const freeWidth = metrics.width - ROW_WIDTH_BESIDE_BANNER;
     const width = Math.min(Math.max(freeWidth, MIN_BANNER_WIDTH), MAX_BANNER_WIDTH);
-    return { tile: createBannerTile(banner, text), width };
+    return { tile: createBannerTile(banner, text), width, height: metrics.bannerHeight };
   }
   if (candidates.length === 0 && panel === null) {
     return null;
   }
-  return { tile: createGridToggleTile(panel !== null, text), width: MIN_TOUCH_TARGET };
+  return {
+    tile: createGridToggleTile(panel !== null, text),
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+  };
 }
 
-/** A notice that arises while typing has no strip, since the height is fixed; it uses an empty bar. */
-function selectNoticeFrame(regions: Regions, isBarEmpty: boolean): Frame | null {
-  if (regions.notice.height > 0) {
-    return regions.notice;
+/** A notice without a strip of its own waits for an empty bar, because the height is fixed. */
+function createMessages(
+  { notice, mode }: InputSnapshot,
+  { regions, text }: DisplayContext,
+  { isBarEmpty, hasComposed }: Readonly<{ isBarEmpty: boolean; hasComposed: boolean }>,
+): FramedTile[] {
+  if (notice !== null) {
+    const tile = createNoticeTile(text.notices[notice]);
+    if (regions.notice.height > 0) {
+      return [{ frame: regions.notice, tile }];
+    }
+    return isBarEmpty ? [{ frame: regions.bar, tile }] : [];
   }
-  return isBarEmpty ? regions.bar : null;
+  const tile: Tile = { styleName: 'notice', label: text.hint, accessibilityLabel: text.hint };
+  return isBarEmpty && mode === 'thai' && !hasComposed ? [{ frame: regions.bar, tile }] : [];
 }
 
+/** An empty bar shows a hint until `hasComposed`; later it would flicker between words. */
 export function createCandidateBar(
   snapshot: InputSnapshot,
-  metrics: KeyboardMetrics,
-  regions: Regions,
-  text: KeyboardText,
+  display: DisplayContext,
+  hasComposed: boolean,
 ): CandidateBar {
+  const { metrics, regions, text } = display;
   const showsSegments = snapshot.panel?.kind === 'segmentEditor';
   const region = showsSegments ? regions.segments : regions.bar;
-  const insetY = (region.height - (showsSegments ? metrics.wordTileHeight : BAR_TILE_HEIGHT)) / 2;
-  const tiles = createRowTiles(snapshot, metrics, text);
-  const trailing = selectTrailingTile(snapshot, region.width, text);
+  const tileHeight = showsSegments ? metrics.wordTileHeight : metrics.candidateHeight;
+  const tiles = createRowTiles(snapshot, display);
+  const trailing = selectTrailingTile(snapshot, display);
   const [rowFrame, trailingFrame] = splitFrame(
     insetFrame(region, metrics.columnGap / 2, 0),
     trailing?.width ?? 0,
   );
 
-  const accessories: FramedTile[] = [];
+  const isBarEmpty = tiles.length === 0 && trailing === null;
+  const accessories = createMessages(snapshot, display, { isBarEmpty, hasComposed });
   if (trailing !== null) {
-    const isBanner = trailing.tile.styleName === 'banner';
-    const frame = isBanner ? insetFrame(trailingFrame, 0, insetY) : trailingFrame;
-    accessories.push({ frame, tile: trailing.tile });
-  }
-  const noticeFrame = selectNoticeFrame(regions, tiles.length === 0 && trailing === null);
-  if (snapshot.notice !== null && noticeFrame !== null) {
-    accessories.push({ frame: noticeFrame, tile: createNoticeTile(text.notices[snapshot.notice]) });
+    const frame = insetFrame(trailingFrame, 0, (region.height - trailing.height) / 2);
+    accessories.unshift({ frame, tile: trailing.tile });
   }
 
   return {
     row: {
       frame: rowFrame,
-      insetY,
+      insetY: (region.height - tileHeight) / 2,
       spacing: showsSegments ? metrics.columnGap : CANDIDATE_SPACING,
-      minTileWidth: MIN_TOUCH_TARGET,
+      minTileWidth: Math.max(tileHeight, MIN_TOUCH_TARGET),
       fadeWidth: FADE_WIDTH,
       tiles,
       focusedIndex: Math.max(

@@ -1,7 +1,7 @@
-import type { KeyboardText } from '../../i18n/keyboardText';
 import type { InputSnapshot } from '../input/types';
 import type { KeyboardMetrics } from '../layout/metrics';
 import { abbreviateToDifference, abbreviateToEnding } from './candidateLabels';
+import type { DisplayContext } from './displayContext';
 import { truncateStart } from './textWidth';
 import { RAW_TEXT_FONT_SIZE } from './theme';
 import type { Tile } from './viewModel';
@@ -9,9 +9,9 @@ import type { Tile } from './viewModel';
 /** Shares of the keyboard's width. They leave the start of candidate 2 visible on a phone. */
 const RAW_TEXT_WIDTH_RATIO = 0.17;
 const FIRST_CANDIDATE_WIDTH_RATIO = 0.42;
-const ALTERNATIVE_WIDTH_RATIO = 0.25;
+const ALTERNATIVE_WIDTH_RATIO = 0.32;
 
-function createRawTextTile(rawText: string, metrics: KeyboardMetrics, text: KeyboardText): Tile {
+function createRawTextTile(rawText: string, { metrics, text }: DisplayContext): Tile {
   return {
     styleName: 'rawText',
     label: truncateStart(rawText, (metrics.width * RAW_TEXT_WIDTH_RATIO) / RAW_TEXT_FONT_SIZE),
@@ -49,11 +49,7 @@ function createSuggestionTile(suggestion: string, index: number): Tile {
 }
 
 /** The contents of the candidate bar's row. */
-export function createRowTiles(
-  snapshot: InputSnapshot,
-  metrics: KeyboardMetrics,
-  text: KeyboardText,
-): Tile[] {
+export function createRowTiles(snapshot: InputSnapshot, display: DisplayContext): Tile[] {
   const { panel, rawText } = snapshot;
   if (panel?.kind === 'segmentEditor') {
     return panel.segments.map(({ roman, thai }, index) => ({
@@ -68,5 +64,5 @@ export function createRowTiles(
   if (rawText === '') {
     return snapshot.suggestions.map(createSuggestionTile);
   }
-  return [createRawTextTile(rawText, metrics, text), ...createCandidateTiles(snapshot, metrics)];
+  return [createRawTextTile(rawText, display), ...createCandidateTiles(snapshot, display.metrics)];
 }

@@ -1,11 +1,8 @@
-import { KEYBOARD_TEXT } from '../../i18n/keyboardText';
 import { STANDARD_PHONE_ENVIRONMENT } from '../events';
 import type { InputPanel } from '../input/types';
-import { selectMetrics } from '../layout/metrics';
-import { createRegions } from '../layout/regions';
+import { createDisplayContext } from './displayContext';
 import { createPanel } from './panel';
 
-const METRICS = selectMetrics(STANDARD_PHONE_ENVIRONMENT);
 const SEGMENT_EDITOR: InputPanel = {
   kind: 'segmentEditor',
   segments: [
@@ -22,7 +19,7 @@ const SEGMENT_EDITOR: InputPanel = {
 };
 
 function layOutPanel(panel: InputPanel) {
-  return createPanel(panel, METRICS, createRegions(METRICS, false), KEYBOARD_TEXT.en);
+  return createPanel(panel, createDisplayContext(STANDARD_PHONE_ENVIRONMENT, false));
 }
 
 function getGridFrames(texts: string[]) {

@@ -1,8 +1,8 @@
-import type { KeyboardText } from '../../i18n/keyboardText';
 import type { InputPanel } from '../input/types';
 import type { KeyboardMetrics } from '../layout/metrics';
-import { insetFrame, splitFrame, type Regions } from '../layout/regions';
+import { insetFrame, splitFrame } from '../layout/regions';
 import { abbreviateToDifference, abbreviateToEnding } from './candidateLabels';
+import type { DisplayContext } from './displayContext';
 import { layOutGrid } from './tileGrid';
 import type { FramedTile, Panel, Tile, TileAction } from './viewModel';
 
@@ -65,9 +65,7 @@ function createSegmentOptionTiles(editor: SegmentEditor): Tile[] {
 
 function createEditorButtons(
   { resultText, segments }: SegmentEditor,
-  metrics: KeyboardMetrics,
-  regions: Regions,
-  text: KeyboardText,
+  { metrics, regions, text }: DisplayContext,
 ): FramedTile[] {
   const [cancelFrame, confirmFrame] = splitFrame(
     regions.segmentButtons,
@@ -95,12 +93,8 @@ function createEditorButtons(
   ];
 }
 
-export function createPanel(
-  panel: InputPanel | null,
-  metrics: KeyboardMetrics,
-  regions: Regions,
-  text: KeyboardText,
-): Panel {
+export function createPanel(panel: InputPanel | null, display: DisplayContext): Panel {
+  const { metrics, regions } = display;
   if (panel === null) {
     return HIDDEN_PANEL;
   }
@@ -118,6 +112,6 @@ export function createPanel(
     isVisible: true,
     scrollFrame: regions.segmentOptions,
     contentId: `segment-${panel.selectedSegmentIndex}`,
-    buttons: createEditorButtons(panel, metrics, regions, text),
+    buttons: createEditorButtons(panel, display),
   };
 }

@@ -34,6 +34,7 @@ export function createPreviewViewModel(
   return new ViewBuilder().buildViewModel({
     environment: { ...STANDARD_PHONE_ENVIRONMENT, colorScheme, languageTag: language },
     hasNoticeStrip: false,
+    hasComposed: true,
     keyState: INITIAL_KEY_STATE,
     touchState: { pressedKey: null, heldShiftKey: null, isMovingCaret: false },
     snapshot: { ...SAMPLE_SNAPSHOT, settings: { ...DEFAULT_SETTINGS, keyColour } },

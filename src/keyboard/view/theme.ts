@@ -133,7 +133,7 @@ function createBarStyles(
       textColor: palette.onBanner,
       fontSize: metrics.messageFontSize,
       fontWeight: 'semibold',
-      maxLineCount: 2,
+      maxLineCount: 3,
       iconSize: 12,
       iconSpacing: 2,
     },

@@ -1,14 +1,13 @@
-import { KEYBOARD_TEXT, type KeyboardText } from '../../i18n/keyboardText';
-import { selectLanguage } from '../../i18n/language';
+import type { KeyboardText } from '../../i18n/keyboardText';
 import type { KeyboardEnvironment } from '../events';
 import type { InputSnapshot } from '../input/types';
 import { getShortcutCharacters } from '../layout/fieldKeys';
 import { createKeyLayout, type KeyLayout } from '../layout/keyLayout';
 import type { KeyState } from '../layout/keyState';
-import { selectMetrics, type KeyboardMetrics } from '../layout/metrics';
-import { createRegions, type Regions } from '../layout/regions';
+import type { KeyboardMetrics } from '../layout/metrics';
 import type { TouchState } from '../touch/touchTracker';
 import { createCandidateBar } from './candidateBar';
+import { createDisplayContext, type DisplayContext } from './displayContext';
 import { createGeometry } from './geometry';
 import { createKeyTile, getSpaceLabel } from './keyTiles';
 import { Memo } from './memo';
@@ -28,13 +27,12 @@ import type {
 export type ViewState = Readonly<{
   environment: KeyboardEnvironment;
   hasNoticeStrip: boolean;
+  /** Whether a composition has started since the keyboard appeared. */
+  hasComposed: boolean;
   snapshot: InputSnapshot;
   keyState: KeyState;
   touchState: TouchState;
 }>;
-
-/** What depends on the device alone. */
-type DisplayContext = Readonly<{ metrics: KeyboardMetrics; regions: Regions; text: KeyboardText }>;
 
 /** Builds view models in which a section keeps its identity until its inputs change. */
 export class ViewBuilder {
@@ -62,9 +60,9 @@ export class ViewBuilder {
         () => createTouchFeedback(touchState, layout, keys, metrics),
         [touchState.pressedKey, touchState.heldShiftKey, touchState.isMovingCaret, keys],
       ),
-      bar: this.getBar(snapshot, display),
+      bar: this.getBar(state, display),
       panel: this.panel.getValue(
-        () => createPanel(snapshot.panel, metrics, regions, text),
+        () => createPanel(snapshot.panel, display),
         [snapshot.panel, display],
       ),
     };
@@ -88,11 +86,10 @@ export class ViewBuilder {
 
   private getDisplayContext({ environment, hasNoticeStrip }: ViewState): DisplayContext {
     const { width, idiom, orientation, fontScale, languageTag } = environment;
-    return this.displayContext.getValue(() => {
-      const metrics = selectMetrics(environment);
-      const regions = createRegions(metrics, hasNoticeStrip);
-      return { metrics, regions, text: KEYBOARD_TEXT[selectLanguage(languageTag)] };
-    }, [width, idiom, orientation, fontScale, languageTag, hasNoticeStrip]);
+    return this.displayContext.getValue(
+      () => createDisplayContext(environment, hasNoticeStrip),
+      [width, idiom, orientation, fontScale, languageTag, hasNoticeStrip],
+    );
   }
 
   private getTheme({ environment, snapshot }: ViewState, metrics: KeyboardMetrics): KeyboardTheme {
@@ -115,11 +112,12 @@ export class ViewBuilder {
     }, [layout, keyState, isEnglishMode, returnKeyType, text]);
   }
 
-  private getBar(snapshot: InputSnapshot, display: DisplayContext): CandidateBar {
+  private getBar({ snapshot, hasComposed }: ViewState, display: DisplayContext): CandidateBar {
     return this.bar.getValue(
-      () => createCandidateBar(snapshot, display.metrics, display.regions, display.text),
+      () => createCandidateBar(snapshot, display, hasComposed),
       [
         display,
+        hasComposed,
         snapshot.rawText,
         snapshot.candidates,
         snapshot.candidateWords,
