@@ -15,6 +15,7 @@ import { SystemBars } from './SystemBars';
 const MENU_LABEL = 'Developer menu';
 const PHONE_SIZE = { width: 390, height: 844 };
 const BEZEL_WIDTH = 8;
+const MENU_BUTTON_HEIGHT = 20;
 const DESKTOP_COLORS = { light: '#CBD2DA', dark: '#1B2837' };
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -24,27 +25,29 @@ const MIN_DESKTOP_WIDTH = 800;
 
 /** A browser has no safe area, so it gets that of the iOS device of its size. */
 function getSimulatedInsets({ width, height }: typeof PHONE_SIZE): EdgeInsets {
-  if (height < 500) {
+  if (height < 500 && width > height) {
     return { top: 0, bottom: 21, left: 47, right: 47 };
   }
-  const hasSensorHousing = width < 600 && height > 700;
-  return { top: hasSensorHousing ? 47 : 24, bottom: hasSensorHousing ? 34 : 20, left: 0, right: 0 };
+  if (width >= 600) {
+    return { top: 24, bottom: 20, left: 0, right: 0 };
+  }
+  const hasHomeButton = height < 760;
+  return { top: hasHomeButton ? 24 : 47, bottom: hasHomeButton ? 0 : 34, left: 0, right: 0 };
 }
 
 type Props = Readonly<{ clock: FakeClock; onToggleMenu(): void; children: ReactNode }>;
 
 /**
  * Fills a touch screen, and draws a phone on a desktop. The menu button stays outside the app's
- * safe area: beside the home indicator, or beside the phone.
+ * safe area: along the bottom edge, or beside the phone.
  */
 export function DeviceFrame({ clock, onToggleMenu, children }: Props): ReactElement {
   const { colors, colorScheme } = useTheme();
   const windowSize = useWindowDimensions();
   const deviceInsets = useSafeAreaInsets();
   const isDesktop = HAS_MOUSE && windowSize.width >= MIN_DESKTOP_WIDTH;
-  const insets = IS_BROWSER
-    ? getSimulatedInsets(isDesktop ? PHONE_SIZE : windowSize)
-    : { ...deviceInsets, bottom: Math.max(deviceInsets.bottom, styles.menuButton.height) };
+  const screenSize = { ...windowSize, width: isDesktop ? PHONE_SIZE.width : windowSize.width };
+  const insets = IS_BROWSER ? getSimulatedInsets(screenSize) : deviceInsets;
   return (
     <View
       style={[
@@ -54,7 +57,12 @@ export function DeviceFrame({ clock, onToggleMenu, children }: Props): ReactElem
       ]}
     >
       <View
-        style={[styles.fill, isDesktop && styles.phone, { backgroundColor: colors.background }]}
+        style={[
+          styles.fill,
+          isDesktop && styles.phone,
+          insets.bottom === 0 && styles.menuStrip,
+          { backgroundColor: colors.background },
+        ]}
       >
         <SafeAreaInsetsContext value={insets}>
           {children}
@@ -95,16 +103,17 @@ const styles = StyleSheet.create({
     maxHeight: PHONE_SIZE.height + 2 * BEZEL_WIDTH,
     borderWidth: BEZEL_WIDTH,
     borderColor: '#05090F',
-    borderRadius: 52,
+    borderRadius: 46,
     boxShadow: '0 24px 60px #0000004D',
   },
   desktopMenuButton: { position: 'absolute', top: 16, right: 16 },
+  menuStrip: { paddingBottom: MENU_BUTTON_HEIGHT },
   menuButton: {
     position: 'absolute',
     right: 16,
     bottom: 0,
     width: 64,
-    height: 20,
+    height: MENU_BUTTON_HEIGHT,
     alignItems: 'center',
   },
 });

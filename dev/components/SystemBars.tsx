@@ -17,14 +17,14 @@ function subscribeToTicks(listener: () => void): () => void {
 /** The status bar, which shows the simulated time, and the home indicator. */
 export function SystemBars({ clock }: Readonly<{ clock: FakeClock }>): ReactElement {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const timeText = useSyncExternalStore(subscribeToTicks, () =>
     new Date(clock.getTimeMs()).toLocaleTimeString('en-GB', { hour: 'numeric', minute: '2-digit' }),
   );
   return (
     <View aria-hidden style={styles.overlay}>
       {top > 0 && (
-        <View style={[styles.statusBar, { height: top, paddingHorizontal: top * 0.7 }]}>
+        <View style={[styles.statusBar, { height: top }]}>
           <AppText variant="smallLabel" style={styles.time}>
             {timeText}
           </AppText>
@@ -32,14 +32,16 @@ export function SystemBars({ clock }: Readonly<{ clock: FakeClock }>): ReactElem
           <Icon name="battery-full" size={22} />
         </View>
       )}
-      <View style={[styles.homeIndicator, { backgroundColor: colors.textPrimary }]} />
+      {bottom > 0 && (
+        <View style={[styles.homeIndicator, { backgroundColor: colors.textPrimary }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  statusBar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusBar: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 32 },
   time: { flex: 1 },
   homeIndicator: {
     position: 'absolute',

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSizeClass } from '../hooks/useSizeClass';
 import { CONTENT_MAX_WIDTH, SPACING } from '../theme/metrics';
 
 /** The centred column that holds a screen's content. */
@@ -43,20 +44,36 @@ export function ScreenFrame({ children, header, footer }: Props): ReactElement {
   );
 }
 
-export function Screen({ children, header, footer }: Props): ReactElement {
+type ScreenProps = Props &
+  Readonly<{
+    /** Centres the content vertically in a tall window. */
+    isCentered?: boolean;
+  }>;
+
+/** In a tall window the footer follows the content, since the bottom edge is far from it. */
+export function Screen({
+  children,
+  header,
+  footer,
+  isCentered = false,
+}: ScreenProps): ReactElement {
   const bottomPadding = useBottomPadding();
+  const { isTall } = useSizeClass();
+  const pinnedFooter = isTall ? undefined : footer;
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame header={header} footer={pinnedFooter}>
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           COLUMN_STYLE,
           styles.content,
-          footer === undefined && bottomPadding,
+          isCentered && isTall && styles.centered,
+          pinnedFooter === undefined && bottomPadding,
         ]}
       >
         {children}
+        {isTall && footer}
       </ScrollView>
     </ScreenFrame>
   );
@@ -65,5 +82,6 @@ export function Screen({ children, header, footer }: Props): ReactElement {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   header: { paddingBottom: SPACING.sm },
+  centered: { justifyContent: 'center' },
   content: { flexGrow: 1, gap: SPACING.lg },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSizeClass } from '../hooks/useSizeClass';
 import { BUTTON_HEIGHT, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { SectionLabel } from './SectionLabel';
@@ -14,12 +15,13 @@ type Props = Readonly<{
 }>;
 
 export function ScreenHeader({ title, overline, leading, trailing }: Props): ReactElement {
+  const { isNarrow } = useSizeClass();
   return (
     <View style={styles.header}>
       {leading}
       <View style={styles.text}>
         {overline !== undefined && <SectionLabel>{overline}</SectionLabel>}
-        <AppText variant="title" role="heading">
+        <AppText variant={isNarrow ? 'smallTitle' : 'title'} role="heading">
           {title}
         </AppText>
       </View>

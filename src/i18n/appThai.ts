@@ -47,7 +47,7 @@ export const THAI_STRINGS: AppStrings = {
   home: {
     title: 'หน้าหลัก',
     trialLabel: 'ทดลองใช้ฟรี',
-    daysLeft: () => 'วันที่ยังเหลือ',
+    daysLeft: () => 'วันคงเหลือ',
     daysAvailable: 'วัน ใช้ได้ไม่จำกัด',
     trialNotStarted: 'เริ่มนับเมื่อคุณเปิดแป้นพิมพ์ Pimdai ครั้งแรก',
     trialEnds: (endTime) => `ใช้ได้ไม่จำกัดถึง${endTime} จากนั้นพิมพ์ไทยฟรีวันละ ${DAILY_WORD_LIMIT} คำ`,

@@ -20,6 +20,9 @@ export const THAI_FONTS = {
 /** The smallest line height, as a multiple of the font size, that leaves น้ำ, ที่ and ปู่ unclipped. */
 export const THAI_LINE_HEIGHT_RATIO = 1.55;
 
+/** Up to this size Thai text is set one point larger, so that its tone marks stay legible. */
+const MAX_SMALL_TEXT_SIZE = 13;
+
 /** The Thai block without ฿, which Inter has. */
 const THAI_CHARACTER_PATTERN = /[\u0E01-\u0E3A\u0E40-\u0E5B]/;
 
@@ -35,6 +38,7 @@ type TypeStyle = Readonly<{
 export const TYPE_STYLES = {
   figure: { size: 44, lineHeight: 48, weight: 'extraBold', tracking: -1.2, maxScale: 1.2 },
   title: { size: 30, lineHeight: 36, weight: 'extraBold', tracking: -0.7, maxScale: 1.4 },
+  smallTitle: { size: 25, lineHeight: 30, weight: 'extraBold', tracking: -0.5, maxScale: 1.5 },
   price: { size: 28, lineHeight: 34, weight: 'extraBold', tracking: -0.5, maxScale: 1.4 },
   tile: { size: 23, lineHeight: 36, weight: 'semiBold', maxScale: 1.5 },
   field: { size: 22, lineHeight: 30, weight: 'regular', maxScale: 1.6 },
@@ -72,10 +76,11 @@ export function getFontStyle(variant: TextVariant, script: Script): FontStyle {
   if (script === 'latin') {
     return { fontFamily: LATIN_FONTS[weight], fontSize: size, lineHeight, letterSpacing: tracking };
   }
+  const fontSize = size <= MAX_SMALL_TEXT_SIZE ? size + 1 : size;
   return {
     fontFamily: THAI_FONTS[weight],
-    fontSize: size,
-    lineHeight: Math.max(lineHeight, Math.ceil(size * THAI_LINE_HEIGHT_RATIO)),
+    fontSize,
+    lineHeight: Math.max(lineHeight, Math.ceil(fontSize * THAI_LINE_HEIGHT_RATIO)),
     letterSpacing: 0,
   };
 }

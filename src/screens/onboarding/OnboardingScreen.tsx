@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -17,7 +17,7 @@ import { TypingExample } from './TypingExample';
 export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>): ReactElement {
   const strings = useStrings();
   const { setup } = usePlan();
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useSizeClass();
   const actions = (
     <SetupActions
       isComplete={isSetupComplete(setup)}
@@ -26,15 +26,13 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
     />
   );
   return (
-    <Screen footer={actions}>
+    <Screen isCentered footer={actions}>
       <View style={styles.brand}>
         <Logo size={44} />
         <SectionLabel>{strings.common.appName}</SectionLabel>
       </View>
-      <AppText variant="title" role="heading">
-        {strings.setup.headline}
-      </AppText>
-      {!isShortWindow && <TypingExample />}
+      <ScreenHeader title={strings.setup.headline} />
+      {!isShort && <TypingExample />}
       <SetupSteps setup={setup} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { BackButton } from '../../components/BackButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -14,6 +15,7 @@ import { isSetupComplete, SetupSteps } from './SetupSteps';
 export function SetupScreen({ navigation }: StackScreenProps<'Setup'>): ReactElement {
   const strings = useStrings();
   const { setup } = usePlan();
+  const { isShort } = useSizeClass();
   const isComplete = isSetupComplete(setup);
   const actions = (
     <SetupActions
@@ -30,7 +32,7 @@ export function SetupScreen({ navigation }: StackScreenProps<'Setup'>): ReactEle
       {isComplete && (
         <Notice tone="success" icon="checkmark-circle" message={strings.setup.complete} />
       )}
-      <SettingsPath />
+      {!isShort && <SettingsPath />}
       <SetupSteps setup={setup} />
     </Screen>
   );

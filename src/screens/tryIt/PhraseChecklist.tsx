@@ -8,6 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useStrings } from '../../hooks/useStrings';
 import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { getFontStyle } from '../../theme/typography';
 import { PRACTICE_PHRASES, type PracticePhrase } from './practicePhrases';
 
 /** The longest phrase with its padding, at the default text size. */
@@ -77,5 +78,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
-  result: { minHeight: 21, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  result: {
+    minHeight: getFontStyle('caption', 'thai').lineHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
 });

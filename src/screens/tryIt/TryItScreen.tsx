@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { TextFieldComponent } from '../../components/textField';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import { returnToTabs, type StackScreenProps } from '../../navigation/routes';
@@ -35,7 +35,7 @@ export function TryItScreen({ navigation, TextField }: Props): ReactElement {
     (text: string) => setTypedPhrases((phrases) => addTypedPhrases(phrases, text)),
     [],
   );
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useSizeClass();
   const hint = <Hint isPracticeComplete={typedPhrases.length === PRACTICE_PHRASES.length} />;
   return (
     <Screen>
@@ -45,13 +45,9 @@ export function TryItScreen({ navigation, TextField }: Props): ReactElement {
           <Button label={strings.common.done} isCompact onPress={() => returnToTabs(navigation)} />
         }
       />
-      {!isShortWindow && hint}
-      <PracticeField
-        TextField={TextField}
-        isCompact={isShortWindow}
-        onChangeText={handleTextChange}
-      />
-      {isShortWindow && hint}
+      {!isShort && hint}
+      <PracticeField TextField={TextField} isCompact={isShort} onChangeText={handleTextChange} />
+      {isShort && hint}
       <PhraseChecklist typedPhrases={typedPhrases} />
     </Screen>
   );

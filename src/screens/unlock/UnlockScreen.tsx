@@ -9,7 +9,7 @@ import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { usePlan } from '../../hooks/useStores';
 import { useStrings } from '../../hooks/useStrings';
 import { returnToTabs, type StackScreenProps } from '../../navigation/routes';
@@ -29,7 +29,7 @@ function Benefits(): ReactElement {
 
 export function UnlockScreen({ navigation }: StackScreenProps<'Unlock'>): ReactElement {
   const strings = useStrings();
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useSizeClass();
   const isUnlocked = usePlan().plan.kind === 'unlocked';
   const [wasUnlockedOnOpen] = useState(isUnlocked);
   const isAlreadyUnlocked = isUnlocked && wasUnlockedOnOpen;
@@ -42,16 +42,16 @@ export function UnlockScreen({ navigation }: StackScreenProps<'Unlock'>): ReactE
   }, [isNewlyUnlocked, navigation]);
 
   return (
-    <Screen>
+    <Screen isCentered>
       <View style={styles.toolbar}>
-        <Logo size={isShortWindow ? 44 : 60} />
+        <Logo size={isShort ? 44 : 60} />
         <IconButton icon="close" label={strings.common.close} onPress={navigation.goBack} />
       </View>
       <ScreenHeader
         overline={isAlreadyUnlocked ? strings.home.planLabel : strings.unlock.title}
         title={isAlreadyUnlocked ? strings.unlock.unlockedHeadline : strings.unlock.headline}
       />
-      {!isShortWindow && <Benefits />}
+      {!isShort && <Benefits />}
       {isAlreadyUnlocked ? (
         <Card>
           <Notice tone="success" icon="checkmark-circle" message={strings.unlock.alreadyUnlocked} />
@@ -60,7 +60,7 @@ export function UnlockScreen({ navigation }: StackScreenProps<'Unlock'>): ReactE
       ) : (
         <PurchaseControls />
       )}
-      {isShortWindow && <Benefits />}
+      {isShort && <Benefits />}
     </Screen>
   );
 }
