@@ -1,4 +1,4 @@
-import { ELLIPSIS, estimateTextWidth, findFittingSuffixIndex, truncateStart } from './textWidth';
+import { ELLIPSIS, findFittingOffset } from './textWidth';
 
 /** `text` is `words` in order, with or without spaces between them. */
 export type Phrase = Readonly<{ text: string; words: readonly string[] }>;
@@ -19,16 +19,22 @@ function sliceWords({ text, words }: Phrase, startIndex: number, endIndex: numbe
   return prefix + text.slice(startOffset, endOffset) + suffix;
 }
 
-/** The whole of `phrase` if it fits `maxWidth` ems; otherwise its last words. */
-export function abbreviateToEnding(phrase: Phrase, maxWidth: number): string {
-  const { text, words } = phrase;
-  if (estimateTextWidth(text) <= maxWidth) {
+/** The whole phrase if it fits `maxWidth` ems; otherwise its last words. */
+export function abbreviateToEnding({ text, words }: Phrase, maxWidth: number): string {
+  const fittingOffset = findFittingOffset(text, maxWidth);
+  if (fittingOffset === 0) {
     return text;
   }
-  const ending = sliceWords(phrase, findFittingSuffixIndex(words, maxWidth), words.length);
-  // Only a word that is too wide on its own is cut in the middle.
-  const isLastWordTooWide = estimateTextWidth(words[words.length - 1]) > maxWidth;
-  return isLastWordTooWide ? truncateStart(ending, maxWidth) : ending;
+  let endOffset = 0;
+  for (const word of words) {
+    const wordOffset = text.indexOf(word, endOffset);
+    if (wordOffset >= fittingOffset) {
+      return ELLIPSIS + text.slice(wordOffset);
+    }
+    endOffset = wordOffset + word.length;
+  }
+  // The last word is too wide on its own.
+  return ELLIPSIS + text.slice(fittingOffset);
 }
 
 /** The whole of `phrase` if it fits `maxWidth` ems; otherwise the words that `reference` lacks. */
@@ -37,7 +43,7 @@ export function abbreviateToDifference(
   reference: Phrase,
   maxWidth: number,
 ): string {
-  if (estimateTextWidth(phrase.text) <= maxWidth) {
+  if (findFittingOffset(phrase.text, maxWidth) === 0) {
     return phrase.text;
   }
   const { words } = phrase;

@@ -1,39 +1,55 @@
-/** Average advances in ems, rounded up from the system's Thai and Latin fonts. */
-const THAI_ADVANCE = 0.6;
-const LATIN_ADVANCE = 0.57;
+/**
+ * The script cannot measure text, so it estimates widths, in ems, to decide how much of a label to
+ * show. Every keystroke runs this, and without a JIT character codes are faster than patterns.
+ */
+
+/** The average advance of a Thai or Latin letter, rounded up. */
+const LETTER_WIDTH = 0.58;
 
 export const ELLIPSIS = '…';
 
-const THAI_MARKS = /[\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]/g;
-const THAI_LETTER = /[\u0E01-\u0E5B]/;
-/** A letter with the leading vowel, marks and trailing vowels that cannot stand without it. */
-const CLUSTERS = /[\u0E40-\u0E44]?.[\u0E30-\u0E3A\u0E45\u0E47-\u0E4E]*/gu;
+/** A Thai vowel or tone mark that is written above or below a letter. */
+function isCombiningMark(code: number): boolean {
+  return (
+    code >= 0x0e31 &&
+    (code === 0x0e31 || (code >= 0x0e34 && code <= 0x0e3a) || (code >= 0x0e47 && code <= 0x0e4e))
+  );
+}
 
-/** In ems. The script cannot measure text, so this decides only how much of a label to show. */
+/** เ, แ, โ, ใ and ไ, which are written before their consonant. */
+function isLeadingVowel(code: number): boolean {
+  return code >= 0x0e40 && code <= 0x0e44;
+}
+
 export function estimateTextWidth(text: string): number {
-  const advance = THAI_LETTER.test(text) ? THAI_ADVANCE : LATIN_ADVANCE;
-  return text.replace(THAI_MARKS, '').length * advance;
-}
-
-/** The longest ending of `text` that fits `maxWidth` ems, with an ellipsis if anything is cut. */
-export function truncateStart(text: string, maxWidth: number): string {
-  if (estimateTextWidth(text) <= maxWidth) {
-    return text;
+  let letterCount = 0;
+  for (let offset = text.length - 1; offset >= 0; offset--) {
+    letterCount += isCombiningMark(text.charCodeAt(offset)) ? 0 : 1;
   }
-  const clusters = text.match(CLUSTERS) ?? [];
-  return ELLIPSIS + clusters.slice(findFittingSuffixIndex(clusters, maxWidth)).join('');
+  return letterCount * LETTER_WIDTH;
 }
 
-/** The first of the trailing `parts` that fit after an ellipsis. The last one always counts. */
-export function findFittingSuffixIndex(parts: readonly string[], maxWidth: number): number {
-  let index = parts.length - 1;
-  let width = estimateTextWidth(ELLIPSIS + parts[index]);
-  while (index > 0) {
-    width += estimateTextWidth(parts[index - 1]);
-    if (width > maxWidth) {
-      break;
+/** 0 if `text` fits `maxWidth`; otherwise the start of the ending that fits after an ellipsis. */
+export function findFittingOffset(text: string, maxWidth: number): number {
+  let freeLetterCount = Math.floor(maxWidth / LETTER_WIDTH);
+  let endingOffset = text.length;
+  // Stops as soon as the remaining characters would fit even if none were a mark.
+  for (let offset = text.length - 1; offset >= freeLetterCount; offset--) {
+    if (isCombiningMark(text.charCodeAt(offset))) {
+      continue;
     }
-    index--;
+    if (freeLetterCount === 0) {
+      return endingOffset;
+    }
+    freeLetterCount--;
+    if (freeLetterCount > 0 && !isLeadingVowel(text.charCodeAt(offset - 1))) {
+      endingOffset = offset;
+    }
   }
-  return index;
+  return 0;
+}
+
+export function truncateStart(text: string, maxWidth: number): string {
+  const offset = findFittingOffset(text, maxWidth);
+  return offset === 0 ? text : ELLIPSIS + text.slice(offset);
 }
