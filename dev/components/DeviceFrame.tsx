@@ -60,7 +60,7 @@ export function DeviceFrame({ clock, onToggleMenu, children }: Props): ReactElem
         style={[
           styles.fill,
           isDesktop && styles.phone,
-          insets.bottom === 0 && styles.menuStrip,
+          insets.bottom === 0 && (isDesktop ? styles.homeButtonPhone : styles.menuStrip),
           { backgroundColor: colors.background },
         ]}
       >
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: 46,
     boxShadow: '0 24px 60px #0000004D',
   },
+  homeButtonPhone: { borderRadius: 20 },
   desktopMenuButton: { position: 'absolute', top: 16, right: 16 },
   menuStrip: { paddingBottom: MENU_BUTTON_HEIGHT },
   menuButton: {

@@ -4,6 +4,8 @@ import { getCenter, Touchscreen } from '../screenshots/keyboardActions';
 
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_STEP_WIDTH = 16;
+/** A touch that ends while moving starts a fling, and Chromium discards the tap that stops one. */
+const SWIPE_HOLD_MS = 200;
 
 /** `name` matches the start of the accessible name, which in a row continues with its detail. */
 export async function tapButton(page: Page, name: string): Promise<void> {
@@ -25,5 +27,6 @@ export async function swipeLeft(locator: Locator): Promise<void> {
   for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
     await touchscreen.sendTouches('touchMove', [{ x: x - step * SWIPE_STEP_WIDTH, y }]);
   }
+  await locator.page().waitForTimeout(SWIPE_HOLD_MS);
   await touchscreen.sendTouches('touchEnd', []);
 }

@@ -34,6 +34,7 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
       <ScreenHeader title={strings.setup.headline} />
       {!isShort && <TypingExample />}
       <SetupSteps setup={setup} />
+      {isShort && <TypingExample />}
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export function SetupScreen({ navigation }: StackScreenProps<'Setup'>): ReactEle
       )}
       {!isShort && <SettingsPath />}
       <SetupSteps setup={setup} />
+      {isShort && <SettingsPath />}
     </Screen>
   );
 }
