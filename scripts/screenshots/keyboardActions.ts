@@ -1,6 +1,6 @@
 import type { CDPSession, Locator, Page } from 'playwright-core';
 
-type Point = Readonly<{ x: number; y: number }>;
+import type { Point } from '../../src/keyboard/touch/gestures';
 
 /** Accessibility labels, in English or Thai, of the keys that are not named by their character. */
 const KEY_LABELS: Readonly<Record<string, RegExp | undefined>> = {
@@ -8,16 +8,18 @@ const KEY_LABELS: Readonly<Record<string, RegExp | undefined>> = {
   '\b': /^(Delete|ลบ)$/,
 };
 
-/** Chromium turns a shorter touch into a click on whatever is under it when it ends. */
-const LONG_PRESS_DURATION_MS = 1200;
-
 export function getKey(page: Page, accessibilityLabel: string | RegExp): Locator {
-  return page.getByTestId('keys').getByLabel(accessibilityLabel, { exact: true }).first();
+  return page
+    .getByTestId('keyboard')
+    .getByTestId('keys')
+    .getByLabel(accessibilityLabel, { exact: true })
+    .first();
 }
 
 /** Candidate 1 has `index` 0. The raw text before it is not counted. */
 export function getCandidate(page: Page, index: number): Locator {
   return page
+    .getByTestId('keyboard')
     .getByTestId('candidate-bar')
     .getByRole('button')
     .nth(index + 1);
@@ -62,7 +64,6 @@ export class Touchscreen {
 export async function openSegmentEditor(page: Page): Promise<void> {
   const touchscreen = await Touchscreen.connect(page);
   await touchscreen.sendTouches('touchStart', [await getCenter(getCandidate(page, 0))]);
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   await page.getByTestId('candidate-panel').waitFor();
   await touchscreen.sendTouches('touchEnd', []);
 }
