@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     bottom: 64,
     borderRadius: 18,
     overflow: 'hidden',
-    boxShadow: '0 8px 32px #00000047',
+    boxShadow: '0 0 0 1px #8FA3B840, 0 8px 32px #00000047',
   },
   grabber: {
     alignSelf: 'center',

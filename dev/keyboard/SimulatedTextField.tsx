@@ -52,6 +52,7 @@ export function SimulatedTextField(props: TextFieldProps): ReactElement {
   const isFieldFocused = useStore(store, (state) => state.isFieldFocused);
   const isScreenFocused = useIsFocused();
 
+  // The fake field outlives this component, and the next one must start empty.
   useEffect(() => () => field.focusNewField(field.store.getState().traits), [field]);
 
   useEffect(

@@ -15,7 +15,7 @@ export type HeadlessKeyboardOptions = Omit<
 > &
   Readonly<{ device?: FakeDevice; environment?: Partial<KeyboardEnvironment> }>;
 
-export type HeadlessKeyboard = Readonly<{
+type HeadlessKeyboard = Readonly<{
   driver: TouchDriver;
   field: FakeTextField;
   device: FakeDevice;

@@ -1,7 +1,6 @@
 import type { KeyboardEvent, KeyTouchEvent } from '../../src/keyboard/events';
+import type { Point } from '../../src/keyboard/touch/gestures';
 import type { KeyboardViewModel, Tile, ViewUpdate } from '../../src/keyboard/view/viewModel';
-
-type Point = Readonly<{ x: number; y: number }>;
 
 /** The labels of the keys that lead from each page to the next: letters, numbers, symbols. */
 const PAGE_KEY_LABELS = ['#+=', 'ABC', '123'];

@@ -38,6 +38,14 @@ async function holdLetter(page: Page): Promise<void> {
   await touchscreen.sendTouches('touchStart', [await getCenter(getKey(page, 'k'))]);
 }
 
+async function editKhaoSegment(page: Page): Promise<void> {
+  await openSegmentEditor(page);
+  await page
+    .getByTestId('candidate-bar')
+    .getByRole('button', { name: /, khao$/ })
+    .tap();
+}
+
 async function tapBanner(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Unlock in the app' }).tap();
 }
@@ -69,8 +77,8 @@ const STATES = {
   suggestions: { run: createTypingStep('khopkhun ') },
   grid: { run: createTypingStep('khao', openGrid) },
   'sentence-grid': { run: createTypingStep(LONG_SENTENCE, openGrid) },
-  'segment-editor': { run: createTypingStep('paikinkhaokan', openSegmentEditor) },
-  'long-segment-editor': { run: createTypingStep(LONG_SENTENCE, openSegmentEditor) },
+  'segment-editor': { run: createTypingStep('paikinkhaokan', editKhaoSegment) },
+  'long-segment-editor': { run: createTypingStep(LONG_SENTENCE, editKhaoSegment) },
   'limit-banner': { prepareDevice: reachLimit, run: createTypingStep('recieve') },
   'open-app-manually': {
     prepareDevice: (device) => {

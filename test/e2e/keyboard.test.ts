@@ -20,9 +20,13 @@ async function openTryIt(typedText = '') {
   return page;
 }
 
+function waitForTimers(page: Page) {
+  return page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
 /** A commit into an empty field finishes on a timer. */
 async function getSettledText(page: Page) {
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  await waitForTimers(page);
   return getFieldText(page);
 }
 
@@ -56,6 +60,19 @@ test('a long press opens the segment editor, which changes one word', async () =
   await getKeyboardButton(page, /^Insert /).tap();
 
   expect(await getSettledText(page)).toBe('กินข่าว');
+});
+
+test('lifting the finger after a long press selects no other segment', async () => {
+  const page = await openTryIt('paikinkhaokan');
+  const touchscreen = await Touchscreen.connect(page);
+  const panel = page.getByTestId('candidate-panel');
+  await touchscreen.sendTouches('touchStart', [await getCenter(getCandidate(page, 0))]);
+  const optionsText = await panel.textContent();
+
+  await touchscreen.sendTouches('touchEnd', []);
+  await waitForTimers(page);
+
+  expect(await panel.textContent()).toBe(optionsText);
 });
 
 test('cancelling the segment editor returns to the composition', async () => {

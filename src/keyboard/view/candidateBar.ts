@@ -1,8 +1,10 @@
 import type { KeyboardText } from '../../i18n/keyboardText';
 import type { InputSnapshot } from '../input/types';
+import type { KeyboardMetrics } from '../layout/metrics';
 import { insetFrame, splitFrame } from '../layout/regions';
 import { createRowTiles } from './candidateTiles';
 import type { DisplayContext } from './displayContext';
+import { estimateTextWidth } from './textWidth';
 import type { CandidateBar, FramedTile, Tile } from './viewModel';
 
 const MIN_TOUCH_TARGET = 44;
@@ -11,9 +13,10 @@ const CANDIDATE_SPACING = 4;
 const FADE_WIDTH = 16;
 /** The banner leaves this width for the raw text and the English guess where it can. */
 const ROW_WIDTH_BESIDE_BANNER = 170;
-/** Its text takes three lines at the minimum width and one at the maximum. */
+/** Its text takes three lines at this width. */
 const MIN_BANNER_WIDTH = 160;
-const MAX_BANNER_WIDTH = 410;
+/** Its padding, border and chevron. */
+const BANNER_DECORATION_WIDTH = 40;
 
 export function createNoticeTile(label: string): Tile {
   return { styleName: 'notice', label, icon: 'info.circle', accessibilityLabel: label };
@@ -25,6 +28,12 @@ function createBannerTile(banner: NonNullable<InputSnapshot['banner']>, text: Ke
   return banner === 'limitReached'
     ? { ...tile, icon: 'chevron.right', action: { kind: 'pressLimitBanner' } }
     : tile;
+}
+
+function getBannerWidth(label: string, metrics: KeyboardMetrics): number {
+  const textWidth = Math.max(...label.split('\n').map(estimateTextWidth)) * metrics.messageFontSize;
+  const maxWidth = Math.max(metrics.width - ROW_WIDTH_BESIDE_BANNER, MIN_BANNER_WIDTH);
+  return Math.min(Math.ceil(textWidth) + BANNER_DECORATION_WIDTH, maxWidth);
 }
 
 function createGridToggleTile(isGridOpen: boolean, { accessibility }: KeyboardText): Tile {
@@ -45,8 +54,7 @@ function selectTrailingTile(
     return null;
   }
   if (banner !== null && panel === null) {
-    const freeWidth = metrics.width - ROW_WIDTH_BESIDE_BANNER;
-    const width = Math.min(Math.max(freeWidth, MIN_BANNER_WIDTH), MAX_BANNER_WIDTH);
+    const width = getBannerWidth(text.banners[banner], metrics);
     return { tile: createBannerTile(banner, text), width, height: metrics.bannerHeight };
   }
   if (candidates.length === 0 && panel === null) {

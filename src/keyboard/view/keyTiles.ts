@@ -16,7 +16,7 @@ const SHIFT_ICONS: Readonly<Record<KeyState['shift'], IconName>> = {
   locked: 'capslock.fill',
 };
 
-export type KeyTileContext = Readonly<{
+type KeyTileContext = Readonly<{
   keyState: KeyState;
   isEnglishMode: boolean;
   returnKeyType: string;

@@ -89,11 +89,10 @@ function createKeyStyles(
     keyPreview: {
       ...raised,
       cornerRadius: 12,
-      shadowColor: palette.keyEdge,
       shadowOffsetY: 2,
       shadowRadius: 5,
-      borderColor: palette.keyEdge,
-      borderWidth: 0.5,
+      borderColor: `${palette.secondaryText}4D`,
+      borderWidth: 1,
       fontSize: Math.round(characterFontSize * 1.45),
     },
   };
