@@ -20,7 +20,9 @@ export async function compileKeyboardScript(): Promise<void> {
     platform: 'neutral',
     // The extension runs the script on the JavaScriptCore of its deployment target.
     target: 'ios16.4',
+    // JavaScriptCore keeps the source in memory. Identifiers stay readable for profiling.
     minifySyntax: true,
+    minifyWhitespace: true,
   });
   await writeFile(FALLBACK_LAYOUT_PATH, JSON.stringify(createFallbackLayout()));
 }

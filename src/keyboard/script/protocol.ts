@@ -2,19 +2,15 @@
  * The calls between Swift and the keyboard script. Only primitives and the lexicon's buffer cross
  * the boundary; structured values cross as JSON. A Swift error arrives as a thrown `Error`.
  */
+import type { Clock } from '../../storage/services';
+import type { TextDocumentProxy } from '../host';
 import type { StorageFunctions } from './storageFunctions';
 
 /** Implemented in HostFunctions.swift. */
 export type HostFunctions = StorageFunctions &
+  Clock &
+  Omit<TextDocumentProxy, 'getInputTraits'> &
   Readonly<{
-    insertText(text: string): void;
-    deleteBackward(): void;
-    setMarkedText(text: string): void;
-    unmarkText(): void;
-    getContextBeforeInput(): string | null;
-    getContextAfterInput(): string | null;
-    adjustTextPosition(offset: number): void;
-    getDocumentIdentifier(): string | null;
     /** Returns `InputTraits` as JSON. */
     getInputTraits(): string;
 
@@ -32,7 +28,6 @@ export type HostFunctions = StorageFunctions &
 
     readPrivateFile(fileName: string): string | null;
     writePrivateFile(fileName: string, contents: string, excludeFromBackup: boolean): void;
-    getTimeMs(): number;
     loadLexicon(): ArrayBuffer;
   }>;
 
