@@ -45,7 +45,7 @@ describe('the unlock link', () => {
 
     await act(async () => device.openedUrls.emit(UNLOCK_URL));
 
-    expectText('There is nothing more to buy, now or later.');
+    expectText('There is nothing more to buy.');
     expectNoText('Buy');
   });
 });

@@ -32,7 +32,7 @@ export const ENGLISH_STRINGS = {
     keyboardStatus: { yes: 'Added', no: 'Not added', unknown: 'Not sure' },
     fullAccessStatus: { yes: 'On', no: 'Off', unknown: 'Not sure' },
     keyboardMissing: "Pimdai isn't one of your keyboards yet. Add it in Settings, then come back.",
-    statusUnknown: "Pimdai couldn't check this. If both are on in Settings, you're ready.",
+    statusUnknown: "If both are on in Settings, you're ready.",
     complete: "You're ready. Tap the globe key on any keyboard to switch to Pimdai.",
     openSettingsFailed:
       "Settings didn't open. Open it yourself and go to General, Keyboard, Keyboards.",
@@ -96,7 +96,7 @@ export const ENGLISH_STRINGS = {
     purchasing: 'Purchasing…',
     restore: 'Restore purchases',
     redeem: 'Redeem code',
-    alreadyUnlocked: 'There is nothing more to buy, now or later.',
+    alreadyUnlocked: 'There is nothing more to buy.',
     outcomes: {
       failed: "Purchase didn't complete. Try again.",
       offline: 'Connect to the internet to buy or restore.',
