@@ -7,7 +7,7 @@ export type SetupStatus = Readonly<{
   hasFullAccess: boolean | null;
 }>;
 
-export type KeyboardStatus = Readonly<{
+type KeyboardStatus = Readonly<{
   getSetupStatus(): Promise<SetupStatus>;
   openSystemSettings(): Promise<void>;
 }>;

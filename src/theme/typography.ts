@@ -6,7 +6,7 @@ export const LATIN_FONTS = {
   extraBold: 'Inter_800ExtraBold',
 } as const;
 
-export type FontWeight = keyof typeof LATIN_FONTS;
+type FontWeight = keyof typeof LATIN_FONTS;
 
 /** The loops of Thai letters fill in at heavy weights, so the bold ones are a step lighter. */
 export const THAI_FONTS = {
@@ -57,7 +57,7 @@ export const TYPE_STYLES = {
 } as const satisfies Record<string, TypeStyle>;
 
 export type TextVariant = keyof typeof TYPE_STYLES;
-export type Script = 'latin' | 'thai';
+type Script = 'latin' | 'thai';
 
 type FontStyle = Readonly<{
   fontFamily: string;

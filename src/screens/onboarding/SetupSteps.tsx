@@ -7,7 +7,6 @@ import { Badge, type BadgeProps } from '../../components/Badge';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
-import { Notice } from '../../components/Notice';
 import { useStrings } from '../../hooks/useStrings';
 import { SPACING } from '../../theme/metrics';
 
@@ -76,10 +75,8 @@ export function SetupSteps({ setup }: Readonly<{ setup: SetupStatus }>): ReactEl
           badge={getStatusBadge(setup.hasFullAccess, strings.fullAccessStatus)}
         />
       </ListCard>
-      {isStatusUnknown && (
-        <Notice tone="neutral" icon="help-circle-outline" message={strings.statusUnknown} />
-      )}
       <View style={styles.footnotes}>
+        {isStatusUnknown && <Footnote icon="help-circle" text={strings.statusUnknown} />}
         <Footnote icon="lock-closed" text={strings.privacy} />
         <Footnote icon="gift" text={strings.terms} />
       </View>
