@@ -6,7 +6,7 @@ import { listColumn, numberColumn, readTable, thaiColumn } from './tables';
 import { FixedClass } from './wordClasses';
 import { readCorrections, readListedWords, type ListedWord } from './wordLists';
 
-/** An explicit spelling. A name's has at most the name's frequency, even if a common word shares it. */
+/** An explicit spelling. `maxFrequency` keeps `one` from inheriting the frequency of วัน, "day". */
 export type RomanVariant = Readonly<{ roman: string; maxFrequency: number }>;
 
 export type Word = Readonly<{
@@ -38,6 +38,10 @@ export const MarkerText = {
 /** About the 250 most frequent English words, which are rare inside Thai sentences. */
 const MIN_COMMON_ENGLISH_FREQUENCY = 5e-4;
 
+const NAME_VARIANT_FACTOR = 2;
+/** Tiers are rough, so a spelling may be this many times as frequent as its tier. */
+const VARIANT_FREQUENCY_FACTOR = 20;
+
 const DICTIONARY_COLUMNS = { thai: thaiColumn, count: numberColumn, pronunciations: listColumn };
 
 export function createWord(text: string, kind: WordKind, wordClass: number): Word {
@@ -68,8 +72,13 @@ function applyListings(word: Word, listings: readonly ListedWord[]): Word {
     listedFrequency: Math.max(...listings.map((listing) => listing.frequency)),
     pronunciations: listedPronunciations.length > 0 ? listedPronunciations : word.pronunciations,
     romanVariants: listings.flatMap(({ romanVariants, wordClass, frequency }) => {
-      const maxFrequency = wordClass === FixedClass.personName ? frequency : 1;
-      return romanVariants.map((roman) => ({ roman, maxFrequency }));
+      const maxFrequency =
+        frequency *
+        (wordClass === FixedClass.personName ? NAME_VARIANT_FACTOR : VARIANT_FREQUENCY_FACTOR);
+      return romanVariants.map((roman) => ({
+        roman,
+        maxFrequency: roman.length === 1 ? frequency : maxFrequency,
+      }));
     }),
   };
 }

@@ -15,10 +15,7 @@ export type ListedWord = WordList &
     pronunciations: readonly string[];
   }>;
 
-const TIER_1_FREQUENCY = 8e-6;
-const TIER_2_FREQUENCY = 2e-6;
-const TIER_3_FREQUENCY = 6e-7;
-const TIER_FREQUENCIES = [TIER_1_FREQUENCY, TIER_2_FREQUENCY, TIER_3_FREQUENCY, 5e-8];
+const TIER_FREQUENCIES = [8e-6, 2.5e-6, 1e-6, 5e-8];
 
 /** A word in several lists takes its kind and class from the first. */
 const WORD_LISTS: readonly WordList[] = [
@@ -32,6 +29,7 @@ const WORD_LISTS: readonly WordList[] = [
   { tablePath: 'authored/places.tsv', kind: 'name', wordClass: FixedClass.placeName },
   { tablePath: 'authored/brands.tsv', kind: 'brand', wordClass: FixedClass.brand },
   { tablePath: 'authored/given-names.tsv', kind: 'name', wordClass: FixedClass.personName },
+  { tablePath: 'authored/titles.tsv', kind: 'name', wordClass: FixedClass.rareWord },
   { tablePath: 'generated/districts.tsv', kind: 'name', wordClass: FixedClass.placeName },
   { tablePath: 'generated/loanwords.tsv', kind: 'word', wordClass: FixedClass.rareWord },
 ];

@@ -2,14 +2,14 @@ import { createInterface } from 'node:readline';
 
 import { readLexiconFile } from '../lexicon/lexiconFile';
 import { runCommand } from '../runCommand';
-import { typeLine } from './typeLine';
+import { createUnlockedKeyboard, typeLine } from './typeLine';
 
 /** Prints one JSON line per input line. A line that cannot be typed gets an `error` field. */
 async function transliterateLines(): Promise<void> {
   const lexicon = readLexiconFile();
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     try {
-      console.log(JSON.stringify(typeLine(lexicon, line)));
+      console.log(JSON.stringify(typeLine(createUnlockedKeyboard(lexicon), line)));
     } catch (error) {
       console.log(JSON.stringify({ candidates: [], fieldText: '', error: String(error) }));
       process.exitCode = 1;

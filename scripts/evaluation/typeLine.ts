@@ -1,6 +1,7 @@
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
-import { seedPlan } from '../../dev/fakes/seedDevice';
-import { createHeadlessKeyboard } from '../../dev/keyboard/headlessKeyboard';
+import { seedLearnedWords, seedPlan } from '../../dev/fakes/seedDevice';
+import { createHeadlessKeyboard, type HeadlessKeyboard } from '../../dev/keyboard/headlessKeyboard';
+import type { LearnedWord } from '../../src/learning/learnedWords';
 
 export type TypingResult = Readonly<{
   /** The bar after the last key, without the raw text. */
@@ -9,11 +10,21 @@ export type TypingResult = Readonly<{
   fieldText: string;
 }>;
 
-/** Types `line` key by key into a fresh, unlocked keyboard with default settings. */
-export function typeLine(lexicon: ArrayBuffer, line: string): TypingResult {
+/** A new, unlocked keyboard with default settings over an empty field. */
+export function createUnlockedKeyboard(
+  lexicon: ArrayBuffer,
+  learnedWords?: readonly LearnedWord[],
+): HeadlessKeyboard {
   const device = createFakeDevice();
   seedPlan(device, { kind: 'unlocked' });
-  const { driver, field } = createHeadlessKeyboard({ lexicon, device });
+  if (learnedWords !== undefined) {
+    seedLearnedWords(device, learnedWords);
+  }
+  return createHeadlessKeyboard({ lexicon, device });
+}
+
+/** Types `line` key by key, a space being the Space key. */
+export function typeLine({ driver, field }: HeadlessKeyboard, line: string): TypingResult {
   driver.typeText(line);
   const candidates = driver.getCandidateTexts();
   driver.typeText(' ');

@@ -17,7 +17,7 @@ function readRepeatedMessages(sourceDirectory: string): string[] {
   );
 }
 
-function readAuthoredSentences(): string[] {
+export function readAuthoredSentences(): string[] {
   const sentences = readdirSync(SENTENCES_DIRECTORY).flatMap((fileName) =>
     readFileSync(path.join(SENTENCES_DIRECTORY, fileName), 'utf8').split('\n'),
   );
@@ -36,4 +36,10 @@ export function readCorpora(sourceDirectory: string): Record<Genre, string[]> {
     general: ['common-voice', 'massive', 'talpco', 'tatoeba'].flatMap(readCorpus),
     authored: readAuthoredSentences(),
   };
+}
+
+/** The words of each authored English sentence, without numbers or what follows an apostrophe. */
+export function readEnglishSentences(): string[][] {
+  const text = readFileSync(path.join(DATA_DIRECTORY, 'authored/english-sentences.txt'), 'utf8');
+  return text.split('\n').map((line) => line.match(/(?<![a-z'])[a-z]+/g) ?? []);
 }

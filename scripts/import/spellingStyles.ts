@@ -23,11 +23,11 @@ const STYLE_SEED_PATTERNS = [
 ];
 
 /** How many observations of a phoneme the authored probabilities are worth. */
-const PRIOR_STRENGTH = 60;
+const PRIOR_STRENGTH = 40;
 /** How many observations within a style the probabilities over all rows are worth. */
-const POOLED_STRENGTH = 12;
+const POOLED_STRENGTH = 8;
 /** Real typing is less consistent than the rows, so every style keeps some of the authored weights. */
-const PRIOR_SHARE = 0.15;
+const PRIOR_SHARE = 0.1;
 const ITERATION_COUNT = 12;
 
 function estimateProbabilities(

@@ -16,11 +16,13 @@ const CORPUS_WEIGHT = 0.5;
 const MAX_FRAGMENT_FREQUENCY = 1e-4;
 
 const TOKEN_PATTERN =
-  /(?<thai>[ก-ฺเ-ๅ็-๎]+)|(?<repetition>ๆ+)|(?<number>[\d๐-๙]+([.,:]\d+)*)|(?<latin>[a-z]+)|(?<space>(?<=[ก-๎]) +(?=[ก-ไ]))|\S/giu;
+  /(?<thai>[ก-ฺเ-ๅ็-๎]+)|(?<repetition>ๆ)|(?<number>[\d๐-๙]+([.,:]\d+)*)|(?<latin>[a-z]+)|(?<space>(?<=[ก-๎]) +(?=[ก-ไ]))|\S/giu;
 
-/** Removes stretched letters (มากกก) and doubled marks, which belong to no word. */
+/** Removes stretched letters (มากกก) and doubled marks. Three within a clause can be right: พ่อออก. */
 function normalizeLine(line: string): string {
-  return line.replace(/([ก-ฮะา])\1{2,}/g, '$1').replace(/([ะ-ู็-์])\1+/g, '$1');
+  return line
+    .replace(/([ก-ฮะา])\1{2,}(?![ก-๎])|([ก-ฮะา])\2{3,}/g, '$1$2')
+    .replace(/([ะ-ู็-์])\1+/g, '$1');
 }
 
 function splitLine(line: string, segmentThai: SegmentThai): string[] {

@@ -20,7 +20,7 @@ const END_AFTER_ENGLISH = 0.05;
 const RAW_AFTER_ENGLISH = 0.02;
 
 /** Pulls the ratio of a rarely seen pair of classes toward 1. */
-const CLASS_PSEUDO_COUNT = 4;
+const CLASS_PSEUDO_COUNT = 3;
 
 function createClassVector(): number[] {
   return new Array<number>(WORD_CLASS_COUNT).fill(0);

@@ -23,33 +23,24 @@ export type WeightedPair = Readonly<{
   discount: number;
 }>;
 
-const CHAT_WEIGHT = 3;
-const SOCIAL_WEIGHT = 1;
-const GENERAL_WEIGHT = 1;
-const AUTHORED_WEIGHT = 3;
 const GENRE_WEIGHTS: Readonly<Record<Genre, number>> = {
-  chat: CHAT_WEIGHT,
-  social: SOCIAL_WEIGHT,
-  general: GENERAL_WEIGHT,
-  authored: AUTHORED_WEIGHT,
+  chat: 4,
+  social: 1,
+  general: 1,
+  authored: 5,
 };
 
 /** Modified Kneser–Ney discounts for a pair seen once, twice and more often. */
-const DISCOUNT_1 = 0.8;
-const DISCOUNT_2 = 1.2;
-const DISCOUNT_3 = 1.5;
-const DISCOUNTS = [DISCOUNT_1, DISCOUNT_2, DISCOUNT_3];
+const DISCOUNTS = [0.8, 1.2, 1.5];
 /** Share of every word's successors that ignores the corpora, since users type other text. */
-const MIN_BACKOFF_WEIGHT = 0.05;
+const MIN_BACKOFF_WEIGHT = 0.12;
 /** The same for the first word: people convert single words as well as whole messages. */
-const MIN_START_BACKOFF_WEIGHT = 0.3;
+const MIN_START_BACKOFF_WEIGHT = 0.18;
 /** For that reason too, the input can end after any word. */
 const MIN_END_PROBABILITY = 0.04;
 
-// Weights of the three estimates of a Thai word's frequency.
-const CONTINUATION_WEIGHT = 0.55;
-const OCCURRENCE_WEIGHT = 0.2;
-const REFERENCE_WEIGHT = 0.25;
+/** Weight of formal text in a word's frequency. The rest counts the word's contexts in the corpora. */
+const REFERENCE_WEIGHT = 0.15;
 const MIN_FREQUENCY = 5e-8;
 const SYLLABLE_SHARE = 0.01;
 /** Of each learned word that the lexicon lacks. */
@@ -87,8 +78,7 @@ function sumPairs(
 }
 
 function estimateFrequencies(words: readonly Word[], pairs: readonly WeightedPair[]): number[] {
-  const { counts, discounts } = sumPairs(pairs, words.length, 'wordId');
-  const totalCount = sumValues(counts);
+  const { discounts } = sumPairs(pairs, words.length, 'wordId');
   const totalDiscount = sumValues(discounts);
   return words.map((word, wordId) => {
     if (wordId === MarkerId.rawText) return RAW_TEXT_FREQUENCY;
@@ -96,8 +86,7 @@ function estimateFrequencies(words: readonly Word[], pairs: readonly WeightedPai
     if (word.kind === 'english') return ENGLISH_SHARE * word.referenceFrequency;
     if (word.kind === 'syllable') return SYLLABLE_SHARE * word.referenceFrequency;
     return (
-      (CONTINUATION_WEIGHT * discounts[wordId]) / totalDiscount +
-      (OCCURRENCE_WEIGHT * counts[wordId]) / totalCount +
+      ((1 - REFERENCE_WEIGHT) * discounts[wordId]) / totalDiscount +
       REFERENCE_WEIGHT * word.referenceFrequency +
       word.listedFrequency +
       MIN_FREQUENCY

@@ -15,7 +15,7 @@ type WordTrieSections = LookaheadSections &
 type WordKey = Readonly<{ symbols: readonly number[]; probability: number }>;
 type Entry = Readonly<{ wordId: number; cost: number; totalCost: number; isLong: boolean }>;
 
-const SECOND_PRONUNCIATION_PROBABILITY = 0.4;
+const SECOND_PRONUNCIATION_PROBABILITY = 0.2;
 const ROMAN_VARIANT_PROBABILITY = 0.5;
 /** A word of fewer phonemes is seldom spelled with the 8 letters that allow a second edit. */
 const MIN_LONG_SYMBOL_COUNT = 6;

@@ -33,16 +33,23 @@ function segmentThai(lexicon: Lexicon, thai: string): readonly number[] {
   return bestByEnd[thai.length].wordIds;
 }
 
-/** Ids of the last words of `leftContext`, never empty. Punctuation or a newline ends a phrase. */
+/**
+ * Ids of the last words of `leftContext`, never empty. Punctuation ends a Thai phrase, whereas
+ * English carries over apostrophes, commas and numbers, as in "it's ok" and "at 5pm".
+ */
 export function parseLeftContext(lexicon: Lexicon, leftContext: string): readonly number[] {
   const text = leftContext.slice(-CONTEXT_LENGTH).replace(/ +$/, '');
-  if (/[0-9๐-๙]$/.test(text)) {
+  const thai = /[ก-ฺเ-๎]+$/.exec(text);
+  if (thai !== null) {
+    return segmentThai(lexicon, thai[0]);
+  }
+  const latin = /([a-z]+)(['’][a-z]+)?[\d ,:]*$/i.exec(text);
+  const englishWordId = latin && findEnglishWordId(lexicon, latin[1].toLowerCase());
+  if (englishWordId !== null) {
+    return [englishWordId];
+  }
+  if (/[\d๐-๙]$/.test(text)) {
     return [MarkerId.number];
   }
-  const latin = /[a-z]+$/i.exec(text);
-  if (latin !== null) {
-    return [findEnglishWordId(lexicon, latin[0].toLowerCase()) ?? MarkerId.rawText];
-  }
-  const thai = /[ก-ฺเ-๎]+$/.exec(text);
-  return thai === null ? [MarkerId.boundary] : segmentThai(lexicon, thai[0]);
+  return [latin === null ? MarkerId.boundary : MarkerId.rawText];
 }

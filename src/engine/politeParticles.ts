@@ -12,7 +12,9 @@ const INDEFINITE_WORDS = new Set(['ก็', 'ก็ได้', 'เลย']);
 /** Before a question word, so does a negation: ไม่ได้ไปไหน is "went nowhere". */
 const NEGATION_PREFIX = 'ไม่';
 
-const MISMATCHED_PARTICLE_COST = 150;
+const STATEMENT_PARTICLE_IN_QUESTION_COST = 160;
+/** Lower, because คะ also follows นะ, สิ and names. */
+const QUESTION_PARTICLE_IN_STATEMENT_COST = 60;
 
 export type ClauseType = 'statement' | 'negation' | 'question';
 
@@ -33,13 +35,10 @@ export function getClauseTypeAfter(clauseType: ClauseType, thai: string): Clause
   return changesType ? signal : clauseType;
 }
 
-/** Moves probability between the two particles in a question. Zero for every other word. */
+/** Penalizes the particle that does not suit the clause. Zero for every other word. */
 export function getParticleCost(clauseType: ClauseType, thai: string): number {
-  if (clauseType !== 'question') {
-    return 0;
+  if (clauseType === 'question') {
+    return thai === 'ค่ะ' ? STATEMENT_PARTICLE_IN_QUESTION_COST : 0;
   }
-  if (thai === 'คะ') {
-    return -MISMATCHED_PARTICLE_COST / 2;
-  }
-  return thai === 'ค่ะ' ? MISMATCHED_PARTICLE_COST : 0;
+  return thai === 'คะ' ? QUESTION_PARTICLE_IN_STATEMENT_COST : 0;
 }

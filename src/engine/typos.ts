@@ -12,18 +12,13 @@ function defineTypo(halfEdits: number, rarityCost: number): Typo {
   return { halfEdits, cost: halfEdits * HALF_EDIT_COST + rarityCost };
 }
 
-const R_T = 400;
-const R_D = 450;
-const R_A = 600;
-const R_I = 550;
-const R_F = 850;
 export const TYPOS = {
-  transposition: defineTypo(HALF_EDITS_PER_EDIT, R_T),
-  deletion: defineTypo(HALF_EDITS_PER_EDIT, R_D),
-  adjacentSubstitution: defineTypo(1, R_A),
-  adjacentInsertion: defineTypo(HALF_EDITS_PER_EDIT, R_I),
+  transposition: defineTypo(HALF_EDITS_PER_EDIT, 350),
+  deletion: defineTypo(HALF_EDITS_PER_EDIT, 450),
+  adjacentSubstitution: defineTypo(1, 550),
+  adjacentInsertion: defineTypo(HALF_EDITS_PER_EDIT, 500),
   /** A substituted or inserted key that is far from the intended ones. */
-  distantKey: defineTypo(HALF_EDITS_PER_EDIT, R_F),
+  distantKey: defineTypo(HALF_EDITS_PER_EDIT, 800),
 } as const;
 
 /** A word that has one typo is likelier to have another. */

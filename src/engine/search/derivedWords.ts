@@ -18,7 +18,7 @@ const MIN_STRETCH_LENGTH = 2;
 /** Consonants and the vowels that stand on the line; repeating a mark would stack it. */
 const STRETCHABLE_ENDING_PATTERN = /[ก-ฮะาๆ]$/;
 
-const RAW_LETTER_COST = 330;
+const RAW_LETTER_COST = 390;
 const LEARNED_SPELLING_COST = 200;
 
 /** ๆ, where the last letters repeat the previous Thai word or its last syllables. */

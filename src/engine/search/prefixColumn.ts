@@ -34,7 +34,7 @@ export type BeamSize = Readonly<{ width: number; maxCount: number }>;
 /** Bounds a column's cost limit before its best prefix is known. */
 const MAX_LETTER_COST = 500;
 
-const SPACE_IN_WORD_COST = 30;
+const SPACE_IN_WORD_COST = 0;
 const SPACE_IN_SYLLABLE_COST = 900;
 const SPACE_IN_EXPLICIT_SPELLING_COST = 200;
 

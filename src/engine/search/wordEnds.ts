@@ -18,10 +18,10 @@ import {
 import type { PrefixColumn } from './prefixColumn';
 import { listCompletions, listWholeWords, type WordMatch } from './wordMatch';
 
-const MAX_EXTENSION_COUNT = 24;
-const HYPOTHESIS_BEAM_WIDTH = 1000;
+const MAX_EXTENSION_COUNT = 10;
+const HYPOTHESIS_BEAM_WIDTH = 900;
 /** More would fill the column with readings that differ only in words long past. */
-const MAX_HISTORIES_PER_WORD = 3;
+const MAX_HISTORIES_PER_WORD = 2;
 /** No context makes a word much more than e^7 times as likely as it is alone. */
 const MAX_CONTEXT_GAIN = 700;
 
