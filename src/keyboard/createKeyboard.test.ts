@@ -182,6 +182,14 @@ test('a new theme and colour apply at the next appearance', () => {
   );
 });
 
+test('the EN key removes the hint about typing Thai', () => {
+  const { driver } = openKeyboard();
+
+  driver.tapKey('English typing');
+
+  expect(driver.getViewModel().bar.accessories).toEqual([]);
+});
+
 test('VoiceOver types a key by activating it', () => {
   const { driver, field } = openKeyboard();
 

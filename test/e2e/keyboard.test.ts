@@ -109,6 +109,17 @@ test('dragging on Space moves the caret', async () => {
   expect(await getSettledText(page)).toBe('abxcd');
 });
 
+test('a touch survives the page change when it slides from 123 to a digit', async () => {
+  const page = await openTryIt();
+  const touchscreen = await Touchscreen.connect(page);
+
+  await touchscreen.sendTouches('touchStart', [await getCenter(getKey(page, 'Numbers'))]);
+  await touchscreen.sendTouches('touchMove', [await getCenter(getKey(page, '5'))]);
+  await touchscreen.sendTouches('touchEnd', []);
+
+  expect(await getSettledText(page)).toBe('5');
+});
+
 test('two fingers that are down together type in order', async () => {
   const page = await openTryIt();
   const touchscreen = await Touchscreen.connect(page);

@@ -107,7 +107,8 @@ export const TileFace = memo(function TileFace(props: TileFaceProps): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  surface: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  // A touch is lost if its target unmounts, as a label does when the page changes under a finger.
+  surface: { pointerEvents: 'none', flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   // Overlaps the space that a Thai line keeps below its lowest marks.

@@ -118,6 +118,7 @@ export class ViewBuilder {
       [
         display,
         hasComposed,
+        snapshot.mode,
         snapshot.rawText,
         snapshot.candidates,
         snapshot.candidateWords,
