@@ -15,7 +15,7 @@ export type HeadlessKeyboardOptions = Omit<
 > &
   Readonly<{ device?: FakeDevice; environment?: Partial<KeyboardEnvironment> }>;
 
-type HeadlessKeyboard = Readonly<{
+export type HeadlessKeyboard = Readonly<{
   driver: TouchDriver;
   field: FakeTextField;
   device: FakeDevice;
