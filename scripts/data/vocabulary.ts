@@ -7,7 +7,7 @@ import { FixedClass } from './wordClasses';
 import { readCorrections, readListedWords, type ListedWord } from './wordLists';
 
 /** An explicit spelling. `maxFrequency` keeps `one` from inheriting the frequency of วัน, "day". */
-export type RomanVariant = Readonly<{ roman: string; maxFrequency: number }>;
+export type RomanVariant = Readonly<{ roman: string; maxFrequency: number; isName: boolean }>;
 
 export type Word = Readonly<{
   text: string;
@@ -38,9 +38,9 @@ export const MarkerText = {
 /** About the 250 most frequent English words, which are rare inside Thai sentences. */
 const MIN_COMMON_ENGLISH_FREQUENCY = 5e-4;
 
-const NAME_VARIANT_FACTOR = 2;
 /** Tiers are rough, so a spelling may be this many times as frequent as its tier. */
 const VARIANT_FREQUENCY_FACTOR = 20;
+const HOMOGRAPH_FREQUENCY_FACTOR = 2;
 
 const DICTIONARY_COLUMNS = { thai: thaiColumn, count: numberColumn, pronunciations: listColumn };
 
@@ -60,6 +60,19 @@ export function listMarkerWords(): Word[] {
   return Object.values(MarkerText).map((text, markerId) => createWord(text, 'marker', markerId));
 }
 
+function listRomanVariants({ romanVariants, wordClass, frequency }: ListedWord): RomanVariant[] {
+  return romanVariants.map((roman) => {
+    // Nicknames and letter names are often common words too, with another meaning.
+    const isHomograph = wordClass === FixedClass.personName || roman.length === 1;
+    return {
+      roman,
+      maxFrequency:
+        frequency * (isHomograph ? HOMOGRAPH_FREQUENCY_FACTOR : VARIANT_FREQUENCY_FACTOR),
+      isName: wordClass !== FixedClass.rareWord,
+    };
+  });
+}
+
 function applyListings(word: Word, listings: readonly ListedWord[]): Word {
   if (listings.length === 0) {
     return word;
@@ -71,15 +84,7 @@ function applyListings(word: Word, listings: readonly ListedWord[]): Word {
     wordClass: listings[0].wordClass,
     listedFrequency: Math.max(...listings.map((listing) => listing.frequency)),
     pronunciations: listedPronunciations.length > 0 ? listedPronunciations : word.pronunciations,
-    romanVariants: listings.flatMap(({ romanVariants, wordClass, frequency }) => {
-      const maxFrequency =
-        frequency *
-        (wordClass === FixedClass.personName ? NAME_VARIANT_FACTOR : VARIANT_FREQUENCY_FACTOR);
-      return romanVariants.map((roman) => ({
-        roman,
-        maxFrequency: roman.length === 1 ? frequency : maxFrequency,
-      }));
-    }),
+    romanVariants: listings.flatMap(listRomanVariants),
   };
 }
 

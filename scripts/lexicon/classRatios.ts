@@ -9,7 +9,7 @@ export const ENGLISH_SHARE = 0.05;
 export const RAW_TEXT_FREQUENCY = 2e-5;
 
 // The corpora leave out Latin lines, so the transitions to and from English are set here.
-const ENGLISH_AFTER_THAI = 3e-3;
+const ENGLISH_AFTER_THAI = 1e-2;
 const COMMON_ENGLISH_AFTER_THAI = 5e-5;
 const ENGLISH_AT_START = 3e-3;
 const ENGLISH_AFTER_ENGLISH = 3;

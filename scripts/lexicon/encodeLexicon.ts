@@ -47,6 +47,7 @@ function buildSections(source: LexiconSource): Sections {
     wordClass: new Uint8Array(words.map((word) => word.wordClass)),
     wordCost: new Int16Array(languageModel.frequencies.map(encodeProbability)),
     backoffCost: new Int16Array(languageModel.backoffWeights.map(encodeProbability)),
+    standaloneCost: new Int16Array(source.standaloneRatios.map(encodeProbability)),
     classCost: new Int16Array(languageModel.classRatios.flat().map(encodeProbability)),
     textStart: listGroupStarts(texts),
     text: encodeText(texts.join('')),
@@ -57,7 +58,7 @@ function buildSections(source: LexiconSource): Sections {
     bigramCost: new Int16Array(bigrams.map((bigram) => encodeProbability(bigram.probability))),
     ...buildWordTrieSections(words, languageModel.frequencies, phonemes),
     ...buildSpellingSections(trieSymbols),
-    ...buildIndexSections(words),
+    ...buildIndexSections(words, source.profaneWords),
   };
 }
 

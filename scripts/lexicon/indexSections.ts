@@ -29,10 +29,16 @@ function buildBuckets(
   return buckets;
 }
 
-export function buildIndexSections(words: readonly Word[]): IndexSections {
+/** Profanity is left out of the English index, or `krap` would offer "crap" as its guess. */
+export function buildIndexSections(
+  words: readonly Word[],
+  profaneWords: ReadonlySet<string>,
+): IndexSections {
   const wordIds = [...words.keys()];
   const thaiIds = wordIds.filter((id) => !['english', 'syllable'].includes(words[id].kind));
-  const englishIds = wordIds.filter((id) => words[id].kind === 'english');
+  const englishIds = wordIds.filter(
+    (id) => words[id].kind === 'english' && !profaneWords.has(words[id].text),
+  );
   if (englishIds.some((id) => id > MAX_ENGLISH_WORD_ID)) {
     throw new RangeError(
       `English word ids must be at most ${MAX_ENGLISH_WORD_ID}; received ${englishIds.at(-1)}`,

@@ -13,11 +13,14 @@ import {
 } from '../data/vocabulary';
 import { WORD_CLASSES_TABLE } from '../data/wordClasses';
 import { estimateLanguageModel, type LanguageModel } from './languageModel';
+import { demoteUnattestedLoanwords } from './loanwords';
+import { estimateStandaloneRatios } from './standaloneRatios';
 
 export type LexiconSource = Readonly<{
   /** In the order of their ids: the markers, the English words, then the others. */
   words: readonly Word[];
   languageModel: LanguageModel;
+  standaloneRatios: readonly number[];
   phonemes: readonly Phoneme[];
   glosses: ReadonlyMap<string, string>;
   profaneWords: ReadonlySet<string>;
@@ -44,12 +47,15 @@ export function readLexiconSource(): LexiconSource {
     thai: thaiColumn,
     gloss: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_STRING_LENGTH)),
   });
-  const profanityRows = readTable('authored/profanity.tsv', { thai: thaiColumn });
+  const profanityRows = readTable('authored/profanity.tsv', { word: v.string() });
+  const bigramCounts = readBigramCounts();
+  const languageModel = estimateLanguageModel(words, bigramCounts);
   return {
-    words,
-    languageModel: estimateLanguageModel(words, readBigramCounts()),
+    words: demoteUnattestedLoanwords(words, languageModel.frequencies),
+    languageModel,
+    standaloneRatios: estimateStandaloneRatios(words, bigramCounts, languageModel),
     phonemes: readEstimatedPhonemes(),
     glosses: new Map(glossRows.map((row) => [row.thai, row.gloss])),
-    profaneWords: new Set(profanityRows.map((row) => row.thai)),
+    profaneWords: new Set(profanityRows.map((row) => row.word)),
   };
 }

@@ -8,7 +8,9 @@ import { HALF_EDIT_COST, HALF_EDITS_PER_EDIT } from './typos';
 export type EnglishCorrection = Readonly<{ wordId: number; typoCost: number }>;
 
 /** Rarity of each edit. English is misspelled by ear as well as mistyped, so all kinds cost alike. */
-const MISSPELLING_RARITY_COST = 400;
+const MISSPELLING_RARITY_COST = 500;
+/** People seldom get the first letter wrong: `adress` is address, not dress. */
+const FIRST_LETTER_COST = 300;
 
 function getMisspellingCost(halfEdits: number): number {
   const editCount = Math.ceil(halfEdits / HALF_EDITS_PER_EDIT);
@@ -52,8 +54,10 @@ export function findEnglishCorrection(lexicon: Lexicon, letters: string): Englis
 
   function compareWord(wordId: number, maxHalfEdits: number): void {
     comparedIds.add(wordId);
-    const halfEdits = countHalfEdits(lexicon.getWordText(wordId), letters, maxHalfEdits);
-    const typoCost = getMisspellingCost(halfEdits);
+    const word = lexicon.getWordText(wordId);
+    const halfEdits = countHalfEdits(word, letters, maxHalfEdits);
+    const typoCost =
+      getMisspellingCost(halfEdits) + (word[0] === letters[0] ? 0 : FIRST_LETTER_COST);
     if (halfEdits <= maxHalfEdits && wordCost[wordId] + typoCost < bestCost) {
       best = { wordId, typoCost };
       bestCost = wordCost[wordId] + typoCost;

@@ -1,4 +1,3 @@
-import { convertToCost } from './cost';
 import type { NormalizeRoman } from './romanKey';
 import type { LearnedEntry } from './types';
 
@@ -9,8 +8,7 @@ export type LearnedIndex = Readonly<{
   findBySpelling(roman: string): readonly LearnedEntry[];
   /** Entries for `roman` and every equivalent spelling. */
   findByEquivalentSpelling(roman: string): readonly LearnedEntry[];
-  /** ln(1 + picks) as a cost, which is zero or negative. */
-  getBoostCost(roman: string, thai: string): number;
+  countPicks(roman: string, thai: string): number;
 }>;
 
 type EntryGroups = Map<string, readonly LearnedEntry[]>;
@@ -56,10 +54,10 @@ export function createLearnedIndex(normalizeRoman: NormalizeRoman): LearnedIndex
     return entriesByRomanKey.get(normalizeRoman(roman)) ?? NO_ENTRIES;
   }
 
-  function getBoostCost(roman: string, thai: string): number {
+  function countPicks(roman: string, thai: string): number {
     for (const entry of findByEquivalentSpelling(roman)) {
       if (entry.thai === thai) {
-        return convertToCost(Math.log(1 + entry.picks));
+        return entry.picks;
       }
     }
     return 0;
@@ -69,6 +67,6 @@ export function createLearnedIndex(normalizeRoman: NormalizeRoman): LearnedIndex
     setEntries,
     findBySpelling: (roman) => entriesByRoman.get(roman) ?? NO_ENTRIES,
     findByEquivalentSpelling,
-    getBoostCost,
+    countPicks,
   };
 }

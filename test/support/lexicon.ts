@@ -34,13 +34,14 @@ export function buildLexicon({ entries, bigrams = [], englishWords = [] }: Fixtu
     ...entries.map(({ thai, roman, pronunciation }) => ({
       ...createWord(thai, 'word', FixedClass.rareWord),
       pronunciations: pronunciation ? [pronunciation] : [],
-      romanVariants: roman ? [{ roman, maxFrequency: 1 }] : [],
+      romanVariants: roman ? [{ roman, maxFrequency: 1, isName: false }] : [],
     })),
   ];
   const findWordId = (text: string) => words.findIndex((word) => word.text === text);
 
   return encodeLexicon({
     words,
+    standaloneRatios: words.map(() => 1),
     phonemes: readPriorPhonemes(),
     glosses: new Map(entries.map(({ thai, gloss = '' }) => [thai, gloss])),
     profaneWords: new Set(entries.filter((entry) => entry.isProfane).map((entry) => entry.thai)),

@@ -2,7 +2,7 @@ import { convertToScore } from '../cost';
 import { findWordAfter, listSegments, type Hypothesis, type Model } from '../search/hypothesis';
 import { searchSingleWords } from '../search/singleWords';
 import type { Candidate, CandidateOptions, DecodeRequest, TextKind } from '../types';
-import { findEnglishGuess, findLatinLoanword } from './englishReadings';
+import { findEnglishGuess, findLatinLoanword, findMisspelledEnglish } from './englishReadings';
 import { promoteLearnedReading } from './promotion';
 
 /** Slots in the candidate bar. A higher limit appends candidates after these. */
@@ -83,11 +83,13 @@ export function listCandidates(
   { limit, englishGuess }: CandidateOptions,
 ): Candidate[] {
   const { input, bufferStart, fixedSegments } = request;
+  const guess = englishGuess ? findEnglishGuess(model, decodedReadings, request) : null;
+  const rawReading = findMisspelledEnglish(model, decodedReadings[0], guess, input);
+  const rankedReadings = rawReading ? [rawReading, ...decodedReadings] : decodedReadings;
   // The bar shows the raw text anyway, so it is a candidate only when nothing is better.
-  const readings = removeDuplicates(promoteLearnedReading(model, decodedReadings, request)).filter(
+  const readings = removeDuplicates(promoteLearnedReading(model, rankedReadings, request)).filter(
     (reading, index) => index === 0 || getBufferKind(reading, bufferStart) !== 'raw',
   );
-  const guess = englishGuess ? findEnglishGuess(model, decodedReadings, request) : null;
   const isLastWordFixed = fixedSegments.at(-1)?.end === input.length;
   const needsMore = limit > BAR_SLOT_COUNT && !isLastWordFixed;
 

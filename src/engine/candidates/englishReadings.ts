@@ -1,9 +1,13 @@
 import { findEnglishCorrection, findEnglishWordId } from '../englishWords';
 import { Slot } from '../lexicon/format';
 import { endPhrase } from '../search/decoder';
+import { createRawMatch } from '../search/derivedWords';
 import { appendWord, findWordAfter, type Hypothesis, type Model } from '../search/hypothesis';
 import { createWordMatch, type WordMatch } from '../search/wordMatch';
 import type { DecodeRequest } from '../types';
+
+/** Leaving letters as typed does less harm than converting them, so a near tie goes to English. */
+const MISSPELLED_ENGLISH_MARGIN = 200;
 
 function copyLetterCase(word: string, typed: string): string {
   if (/^[A-Z]{2,}$/.test(typed)) {
@@ -46,6 +50,20 @@ export function findEnglishGuess(
   const text = copyLetterCase(model.lexicon.getWordText(wordId), buffer);
   const match = createWordMatch(wordId, request.bufferStart, typoCost, text);
   return replaceBuffer(model, readings, request, match);
+}
+
+/** The raw buffer, when `guess` is so likely that Space must not turn the letters into Thai. */
+export function findMisspelledEnglish(
+  model: Model,
+  best: Hypothesis,
+  guess: Hypothesis | null,
+  input: string,
+): Hypothesis | null {
+  if (!guess?.previous || guess.cost >= best.cost + MISSPELLED_ENGLISH_MARGIN) {
+    return null;
+  }
+  const rawMatch = createRawMatch(guess.match.start, input.length);
+  return { ...appendWord(model, guess.previous, rawMatch, input), cost: guess.cost };
 }
 
 /** The best reading with its last word in Latin script, when that is a loanword typed in English. */

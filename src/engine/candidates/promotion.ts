@@ -1,12 +1,15 @@
 import { getTransitionCost } from '../lexicon/bigrams';
 import { MarkerId } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
+import { getWordKind } from '../lexicon/words';
 import { createLearnedMatch } from '../search/derivedWords';
 import { appendWord, findWordAfter, type Hypothesis, type Model } from '../search/hypothesis';
 import type { DecodeRequest, LearnedEntry } from '../types';
 
-/** With fewer picks, an entry is promoted only for the exact spelling that it was picked for. */
-const EQUIVALENT_SPELLING_PICKS = 3;
+type Promotion = Readonly<{ reading: Hypothesis; isFirst: boolean }>;
+
+/** A lexicon word picked only once may have been an exception, so it becomes candidate 2. */
+const MIN_FIRST_POSITION_PICKS = 2;
 /** A phrase typed with spaces is matched over at most this many tokens. */
 const MAX_TOKEN_COUNT = 4;
 
@@ -15,10 +18,9 @@ const MAX_STRONG_BIGRAM_COST = 400;
 const MIN_STRONG_BIGRAM_GAIN = 250;
 
 function findPreferredEntry(model: Model, roman: string): LearnedEntry | undefined {
-  return model.learned
-    .findByEquivalentSpelling(roman)
-    .filter((entry) => entry.roman === roman || entry.picks >= EQUIVALENT_SPELLING_PICKS)
-    .sort((first, second) => second.picks - first.picks || second.lastUsedAt - first.lastUsedAt)[0];
+  return [...model.learned.findByEquivalentSpelling(roman)].sort(
+    (first, second) => second.picks - first.picks || second.lastUsedAt - first.lastUsedAt,
+  )[0];
 }
 
 function isStrongBigram(lexicon: Lexicon, previousId: number, wordId: number): boolean {
@@ -30,33 +32,41 @@ function isStrongBigram(lexicon: Lexicon, previousId: number, wordId: number): b
   );
 }
 
-function findPromotedReading(
+function findPromotion(
   model: Model,
   readings: readonly Hypothesis[],
   input: string,
   start: number,
-): Hypothesis | null {
+): Promotion | null {
   const { lexicon } = model;
-  const { previous, match } = findWordAfter(readings[0], start);
-  const entry = findPreferredEntry(model, input.slice(start).toLowerCase());
-  if (entry === undefined || previous === null || match.start !== start) {
+  const { previous, match: bestMatch } = findWordAfter(readings[0], start);
+  const entry = findPreferredEntry(model, input.slice(start));
+  if (entry === undefined || previous === null || bestMatch.start !== start) {
     return null;
   }
-  const previousId = previous.match.wordId;
-  const previousText = lexicon.getWordText(previousId);
-  const followsItself = previousText !== '' && entry.thai.endsWith(previousText);
-  if (!followsItself && isStrongBigram(lexicon, previousId, match.wordId)) {
-    return null;
-  }
-  const promoted = appendWord(model, previous, createLearnedMatch(lexicon, entry, start), input);
+  const match = createLearnedMatch(lexicon, entry, start);
+  const learnedReading = appendWord(model, previous, match, input);
   // A decoded reading of the same text keeps a phrase's division into words.
-  const decoded = readings.find(
-    (reading) => reading.text === promoted.text && reading.match.wordId !== MarkerId.userWord,
+  const decodedReading = readings.find(
+    (reading) => reading.text === learnedReading.text && reading.match.wordId !== MarkerId.userWord,
   );
-  return { ...(decoded ?? promoted), cost: readings[0].cost };
+
+  const previousId = previous.match.wordId;
+  const followsItself = entry.thai.endsWith(lexicon.getWordText(previousId));
+  const continuesEnglish = [previousId, bestMatch.wordId].every(
+    (id) => getWordKind(lexicon, id) === 'english',
+  );
+  const isOverridden =
+    continuesEnglish || (!followsItself && isStrongBigram(lexicon, previousId, bestMatch.wordId));
+  const isEstablished =
+    entry.picks >= MIN_FIRST_POSITION_PICKS || match.wordId === MarkerId.userWord;
+  return {
+    reading: { ...(decodedReading ?? learnedReading), cost: readings[0].cost },
+    isFirst: isEstablished && !isOverridden,
+  };
 }
 
-/** Puts first the word or phrase that the user picks for the whole buffer, unless context objects. */
+/** Moves up the word or phrase that the user picks for the whole buffer. May leave a duplicate. */
 export function promoteLearnedReading(
   model: Model,
   readings: readonly Hypothesis[],
@@ -64,12 +74,15 @@ export function promoteLearnedReading(
 ): readonly Hypothesis[] {
   const minStart = fixedSegments.at(-1)?.end ?? 0;
   const tokenStarts = [0, ...boundaries]
-    .filter((start) => start >= minStart && start <= bufferStart)
-    .slice(-MAX_TOKEN_COUNT);
+    .slice(-MAX_TOKEN_COUNT)
+    .filter((start) => start >= minStart && start <= bufferStart);
   for (const start of tokenStarts) {
-    const promoted = findPromotedReading(model, readings, input, start);
-    if (promoted !== null) {
-      return [promoted, ...readings];
+    const promotion = findPromotion(model, readings, input, start);
+    if (promotion !== null) {
+      const [best, ...others] = readings;
+      return promotion.isFirst
+        ? [promotion.reading, best, ...others]
+        : [best, promotion.reading, ...others];
     }
   }
   return readings;

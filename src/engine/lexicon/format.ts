@@ -17,6 +17,8 @@ export const SECTION_TYPES = {
   wordClass: Uint8Array,
   wordCost: Int16Array,
   backoffCost: Int16Array,
+  /** Corrects the two bigrams of a word that is a whole phrase; zero or negative. */
+  standaloneCost: Int16Array,
   textStart: Uint32Array,
   glossStart: Uint32Array,
   bigramStart: Uint32Array,

@@ -5,6 +5,7 @@ import { isSameSegment } from '../segments';
 import type { DecodeRequest, Segment } from '../types';
 import { createContextHypothesis, type Hypothesis, type Model } from './hypothesis';
 import { createLattice, updateLattice, type Lattice } from './lattice';
+import { getBoostCost, getSentenceBoostCost } from './learnedBoost';
 
 export type Decoding = Readonly<{
   /** Readings of the whole input that contain the fixed segments, best first. Never empty. */
@@ -15,10 +16,17 @@ export type Decoding = Readonly<{
 
 export type Decode = (request: Required<DecodeRequest>) => Decoding;
 
-/** Adds the cost of ending the phrase after `hypothesis`. */
+/** Adds the cost of ending the phrase. A word that stands alone gets its full learned boost. */
 export function endPhrase(lexicon: Lexicon, hypothesis: Hypothesis): Hypothesis {
-  const endCost = getTransitionCost(lexicon, hypothesis.match.wordId, MarkerId.boundary);
-  return { ...hypothesis, cost: hypothesis.cost + endCost };
+  const { match, picks } = hypothesis;
+  let cost = hypothesis.cost + getTransitionCost(lexicon, match.wordId, MarkerId.boundary);
+  if (match.start === 0 && picks > 0) {
+    cost += getBoostCost(picks) - getSentenceBoostCost(lexicon, match.wordId, picks);
+  }
+  if (hypothesis.previous?.match.wordId === MarkerId.boundary) {
+    cost += lexicon.standaloneCost[match.wordId];
+  }
+  return { ...hypothesis, cost };
 }
 
 /** `fixedSegments` is sorted by offset. */

@@ -7,6 +7,7 @@ import type { Lexicon } from '../lexicon/readLexicon';
 import { getWordKind } from '../lexicon/words';
 import { getClauseTypeAfter, getParticleCost, type ClauseType } from '../politeParticles';
 import type { Segment, TextKind } from '../types';
+import { getSentenceBoostCost } from './learnedBoost';
 import { createUniformStyleWeights, updateStyleWeights, type StyleWeights } from './spellingStyle';
 import { createWordMatch, type WordMatch } from './wordMatch';
 
@@ -22,6 +23,8 @@ export type Hypothesis = Readonly<{
   /** All segments, joined. */
   text: string;
   cost: number;
+  /** How often the user picked the last word. */
+  picks: number;
   styleWeights: StyleWeights;
   clauseType: ClauseType;
 }>;
@@ -38,6 +41,7 @@ export function createContextHypothesis(lexicon: Lexicon, leftContext: string): 
     segment: null,
     text: '',
     cost: 0,
+    picks: 0,
     styleWeights: createUniformStyleWeights(lexicon.styleCount),
     clauseType: words.reduce(getClauseTypeAfter, 'statement'),
   };
@@ -67,6 +71,7 @@ export function createSegment(lexicon: Lexicon, match: WordMatch, input: string)
 export function createHypothesis(model: Model, extension: Extension, input: string): Hypothesis {
   const { previous, match } = extension;
   const segment = createSegment(model.lexicon, match, input);
+  const picks = segment.kind === 'thai' ? model.learned.countPicks(segment.roman, segment.thai) : 0;
   const style = updateStyleWeights(model.lexicon, previous.styleWeights, match.prefix);
   return {
     previous,
@@ -77,7 +82,8 @@ export function createHypothesis(model: Model, extension: Extension, input: stri
       extension.cost +
       style.cost +
       getParticleCost(previous.clauseType, segment.thai) +
-      (segment.kind === 'thai' ? model.learned.getBoostCost(segment.roman, segment.thai) : 0),
+      getSentenceBoostCost(model.lexicon, match.wordId, picks),
+    picks,
     styleWeights: style.weights,
     clauseType: getClauseTypeAfter(previous.clauseType, segment.thai),
   };

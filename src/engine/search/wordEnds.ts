@@ -1,4 +1,5 @@
 import { MAX_COST } from '../cost';
+import { Slot } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
 import {
   createRawMatch,
@@ -24,6 +25,8 @@ const HYPOTHESIS_BEAM_WIDTH = 900;
 const MAX_HISTORIES_PER_WORD = 2;
 /** No context makes a word much more than e^7 times as likely as it is alone. */
 const MAX_CONTEXT_GAIN = 700;
+/** Two Latin words nearly always have a Space between them: `adress` is not "a dress". */
+const LATIN_JOIN_COST = 600;
 
 /** Keeps `extensions` sorted by cost and at most `maxCount` long. */
 function insertSorted(extensions: Extension[], extension: Extension, maxCount: number): void {
@@ -50,6 +53,7 @@ function findBestExtensions(
   lexicon: Lexicon,
   predecessors: readonly Hypothesis[],
   match: WordMatch,
+  latinJoinCost: number,
   costLimit: number,
 ): Extension[] {
   const minTransitionCost = Math.max(0, lexicon.wordCost[match.wordId] - MAX_CONTEXT_GAIN);
@@ -59,7 +63,8 @@ function findBestExtensions(
     if (previous.cost > maxPreviousCost) {
       break;
     }
-    const cost = getExtensionCost(lexicon, previous, match);
+    const joinCost = latinJoinCost > 0 && previous.segment?.kind !== 'thai' ? latinJoinCost : 0;
+    const cost = getExtensionCost(lexicon, previous, match) + joinCost;
     if (cost < costLimit) {
       insertSorted(extensions, { previous, match, cost }, MAX_HISTORIES_PER_WORD);
     }
@@ -102,8 +107,11 @@ export function findWordEnds(
     listCompletions(lexicon, column),
   );
   for (const match of matches) {
+    const isEmbeddedEnglish = match.prefix?.slot === Slot.englishLetter && match.start > tokenStart;
+    const latinJoinCost = isEmbeddedEnglish ? LATIN_JOIN_COST : 0;
     const predecessors = hypothesesByOffset[match.start];
-    findBestExtensions(lexicon, predecessors, match, getCostLimit(extensions)).forEach(
+    const costLimit = getCostLimit(extensions);
+    findBestExtensions(lexicon, predecessors, match, latinJoinCost, costLimit).forEach(
       addExtension,
     );
   }
