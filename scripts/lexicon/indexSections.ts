@@ -2,7 +2,8 @@ import type { Sections } from '../../src/engine/lexicon/format';
 import {
   getBucketIndex,
   getLetterMask,
-  listDeletionKeys,
+  listOneEditKeys,
+  listTwoEditKeys,
 } from '../../src/engine/lexicon/indexKeys';
 import type { Word } from '../data/vocabulary';
 import { listGroupStarts } from './sectionArrays';
@@ -50,8 +51,10 @@ export function buildIndexSections(
 
   const thaiBuckets = buildBuckets(thaiIds, thaiIds.length, (id) => [words[id].text]);
   const englishBucketCount = ENGLISH_BUCKETS_PER_WORD * englishIds.length + 1;
-  const englishBuckets = buildBuckets(englishIds, englishBucketCount, (id) =>
-    listDeletionKeys(words[id].text),
+  const englishBuckets = buildBuckets(
+    englishIds,
+    englishBucketCount,
+    (id) => new Set([...listOneEditKeys(words[id].text), ...listTwoEditKeys(words[id].text)]),
   );
   const englishLetterMask = new Int32Array(MAX_ENGLISH_WORD_ID + 1);
   englishIds.forEach((id) => (englishLetterMask[id] = getLetterMask(words[id].text)));

@@ -21,7 +21,7 @@ type TypedForm = readonly [typed: string, typo: Typo];
 type Match = Readonly<{ variant: number; phoneme: number; cost: number; halfEdits: number }>;
 
 /** A typo in a rarer spelling would fall outside the decoder's beam. */
-const MIN_MISTYPED_PROBABILITY = 0.03;
+const MIN_MISTYPED_PROBABILITY = 0.05;
 
 const NO_TYPO: Typo = { halfEdits: 0, cost: 0 };
 

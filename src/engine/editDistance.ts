@@ -22,10 +22,14 @@ export function countHalfEdits(intended: string, typed: string, limit: number): 
     const afterEdit = halfEdits + HALF_EDITS_PER_EDIT;
     const afterSubstitution =
       halfEdits + getSubstitutionTypo(intendedLetter, typedLetter).halfEdits;
+    const bySubstitution = countFrom(intendedStart + 1, typedStart + 1, afterSubstitution);
+    if (afterEdit > limit) {
+      return bySubstitution;
+    }
     const isTransposed =
       intendedLetter === typed[typedStart + 1] && typedLetter === intended[intendedStart + 1];
     return Math.min(
-      countFrom(intendedStart + 1, typedStart + 1, afterSubstitution),
+      bySubstitution,
       countFrom(intendedStart + 1, typedStart, afterEdit),
       countFrom(intendedStart, typedStart + 1, afterEdit),
       isTransposed ? countFrom(intendedStart + 2, typedStart + 2, afterEdit) : limit + 1,

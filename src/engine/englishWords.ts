@@ -1,7 +1,13 @@
 import { MAX_COST } from './cost';
 import { countHalfEdits } from './editDistance';
-import { getBucketIndex, getLetterMask, listDeletionKeys } from './lexicon/indexKeys';
+import {
+  getBucketIndex,
+  getLetterMask,
+  listOneEditKeys,
+  listTwoEditKeys,
+} from './lexicon/indexKeys';
 import type { Lexicon } from './lexicon/readLexicon';
+import { readString } from './lexicon/strings';
 import { findLetterPath, NO_NODE } from './lexicon/trie';
 import { HALF_EDIT_COST, HALF_EDITS_PER_EDIT } from './typos';
 
@@ -47,43 +53,49 @@ export function findEnglishCorrection(lexicon: Lexicon, letters: string): Englis
   const { englishBucketStart, englishBucketWord, englishLetterMask, wordCost, textStart } = lexicon;
   const bucketCount = englishBucketStart.length - 1;
   const letterCount = letters.length;
+  const firstLetterCode = letters.charCodeAt(0);
   const letterMask = getLetterMask(letters);
   const comparedIds = new Set<number>();
   let best: EnglishCorrection | null = null;
   let bestCost = MAX_COST;
 
-  function compareWord(wordId: number, maxHalfEdits: number): void {
+  function compareWord(wordId: number, maxHalfEdits: number, firstLetterCost: number): void {
     comparedIds.add(wordId);
-    const word = lexicon.getWordText(wordId);
+    const word = readString(lexicon.text, textStart, wordId);
     const halfEdits = countHalfEdits(word, letters, maxHalfEdits);
-    const typoCost =
-      getMisspellingCost(halfEdits) + (word[0] === letters[0] ? 0 : FIRST_LETTER_COST);
+    const typoCost = getMisspellingCost(halfEdits) + firstLetterCost;
     if (halfEdits <= maxHalfEdits && wordCost[wordId] + typoCost < bestCost) {
       best = { wordId, typoCost };
       bestCost = wordCost[wordId] + typoCost;
     }
   }
 
-  for (const deletionKey of listDeletionKeys(letters)) {
+  function searchBucket(deletionKey: string, minTypoCost: number): void {
     const bucket = getBucketIndex(deletionKey, bucketCount);
     const end = englishBucketStart[bucket + 1];
     for (let index = englishBucketStart[bucket]; index < end; index++) {
       const wordId = englishBucketWord[index];
       const typoBudget = bestCost - wordCost[wordId];
-      if (!(typoBudget > MIN_ONE_EDIT_COST)) {
+      if (!(typoBudget > minTypoCost)) {
         break;
       }
-      const editCount = typoBudget > MIN_TWO_EDIT_COST ? 2 : 1;
-      const lengthDifference = textStart[wordId + 1] - textStart[wordId] - letterCount;
+      const start = textStart[wordId];
+      const firstLetterCost = lexicon.text[start] === firstLetterCode ? 0 : FIRST_LETTER_COST;
+      const editCount = typoBudget - firstLetterCost > MIN_TWO_EDIT_COST ? 2 : 1;
+      const lengthDifference = textStart[wordId + 1] - start - letterCount;
       if (
+        typoBudget - firstLetterCost > minTypoCost &&
         lengthDifference <= editCount &&
         lengthDifference >= -editCount &&
         areLettersSimilar(letterMask, englishLetterMask[wordId], editCount) &&
         !comparedIds.has(wordId)
       ) {
-        compareWord(wordId, editCount * HALF_EDITS_PER_EDIT);
+        compareWord(wordId, editCount * HALF_EDITS_PER_EDIT, firstLetterCost);
       }
     }
   }
+
+  listOneEditKeys(letters).forEach((key) => searchBucket(key, MIN_ONE_EDIT_COST));
+  listTwoEditKeys(letters).forEach((key) => searchBucket(key, MIN_TWO_EDIT_COST));
   return best;
 }

@@ -6,7 +6,7 @@ import type { Lexicon } from './lexicon/readLexicon';
 import { findThaiWordId } from './lexicon/words';
 
 /** Enough for the last few words, which is all that the language model reads. */
-const CONTEXT_LENGTH = 20;
+const CONTEXT_LENGTH = 16;
 const MAX_WORD_LENGTH = 14;
 const UNKNOWN_CHARACTER_COST = 2000;
 

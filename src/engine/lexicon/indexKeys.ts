@@ -13,23 +13,28 @@ export function getBucketIndex(key: string, bucketCount: number): number {
   return (hash >>> 1) % bucketCount;
 }
 
-export function getDeletionPrefix(word: string): string {
-  return word.slice(0, DELETION_PREFIX_LENGTH);
-}
-
 function deleteLetter(text: string, index: number): string {
   return text.slice(0, index) + text.slice(index + 1);
 }
 
-/** The start of `word` with up to two letters deleted. Words within two edits share such a key. */
-export function listDeletionKeys(word: string): Set<string> {
-  const prefix = getDeletionPrefix(word);
-  const keys = new Set([prefix]);
-  for (let firstIndex = 0; firstIndex < prefix.length; firstIndex++) {
-    const shortened = deleteLetter(prefix, firstIndex);
-    keys.add(shortened);
-    for (let secondIndex = firstIndex; secondIndex < shortened.length; secondIndex++) {
-      keys.add(deleteLetter(shortened, secondIndex));
+/** The start of `word` with up to one letter deleted. Words within one edit share such a key. */
+export function listOneEditKeys(word: string): string[] {
+  const prefix = word.slice(0, DELETION_PREFIX_LENGTH);
+  const keys = [prefix];
+  for (let index = prefix.length - 1; index >= 0; index--) {
+    keys.push(deleteLetter(prefix, index));
+  }
+  return keys;
+}
+
+/** The start of `word` with two letters deleted. Words within two edits share a key of either kind. */
+export function listTwoEditKeys(word: string): string[] {
+  const prefix = word.slice(0, DELETION_PREFIX_LENGTH);
+  const keys: string[] = [];
+  for (let lastIndex = prefix.length - 1; lastIndex > 0; lastIndex--) {
+    const shortened = deleteLetter(prefix, lastIndex);
+    for (let index = lastIndex - 1; index >= 0; index--) {
+      keys.push(deleteLetter(shortened, index));
     }
   }
   return keys;

@@ -30,10 +30,10 @@ export type Lattice = Readonly<{
 }>;
 
 /** Wide enough to keep a mistyped word beside the literal reading of the same letters. */
-const PREFIX_BEAM_WIDTH = 1100;
-const MAX_PREFIX_COUNT = 50;
+const PREFIX_BEAM_WIDTH = 1000;
+const MAX_PREFIX_COUNT = 36;
 const BEAM_SIZE: BeamSize = { width: PREFIX_BEAM_WIDTH, maxCount: MAX_PREFIX_COUNT };
-const MAX_PREDECESSOR_COUNT = 6;
+const MAX_PREDECESSOR_COUNT = 5;
 
 export const WORD_ROOTS: readonly TrieRoot[] = [
   { node: ROOT_NODE, slot: Slot.onset },

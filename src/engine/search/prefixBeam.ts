@@ -1,3 +1,4 @@
+import { MAX_COST } from '../cost';
 import { FIRST_LETTER_SYMBOL, FIRST_SLOT_SYMBOL, SLOT_COUNT } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
 import { findChild, findLetterPath, NO_NODE } from '../lexicon/trie';
@@ -22,19 +23,18 @@ export type Prefix = Readonly<{
   previous: Prefix | null;
 }>;
 
+/** Each list is sorted by `estimatedCost`. */
 export type PrefixesBySlot = readonly (readonly Prefix[])[];
 
 /** Collects the prefixes of one column. `costLimit` tightens as better ones arrive. */
 export type PrefixBeam = { readonly prefixes: Prefix[]; readonly width: number; costLimit: number };
 
-export function groupBySlot(prefixes: readonly Prefix[]): PrefixesBySlot {
+export function groupBySlot(prefixes: readonly Prefix[]): Prefix[][] {
   const groups: Prefix[][] = [];
   for (let slot = 0; slot < SLOT_COUNT; slot++) {
-    groups.push([]);
+    groups[slot] = [];
   }
-  for (const prefix of prefixes) {
-    groups[prefix.slot].push(prefix);
-  }
+  insertPrefixes(groups, prefixes);
   return groups;
 }
 
@@ -49,8 +49,12 @@ function extendWithMatches(
   const { wordTrieBase, wordTrieLabel, matchPhoneme, matchCost, matchHalfEdits } = lexicon;
   const firstMatch = lexicon.matchStart[matchNode];
   const matchEnd = lexicon.matchStart[matchNode + 1];
+  const minStepCost = matchCost[firstMatch] + extraCost;
 
   for (const prefix of prefixes) {
+    if (prefix.estimatedCost + minStepCost > beam.costLimit + REPEATED_TYPO_DISCOUNT) {
+      break;
+    }
     const base = wordTrieBase[prefix.node];
     const discount = prefix.halfEdits > 0 ? REPEATED_TYPO_DISCOUNT : 0;
     const maxMatchCost = beam.costLimit - prefix.estimatedCost - extraCost + discount;
@@ -109,32 +113,52 @@ export function extendPrefixes(
     return;
   }
   for (let slot = 0; slot < SLOT_COUNT; slot++) {
+    if (sources[slot].length === 0 || extraCostBySlot[slot] === MAX_COST) {
+      continue;
+    }
     const symbol = FIRST_SLOT_SYMBOL + slot;
     const matchNode = findChild(spellingTrieBase, spellingTrieLabel, spellingNode, symbol);
-    if (matchNode !== NO_NODE && sources[slot].length > 0) {
+    if (matchNode !== NO_NODE) {
       extendWithMatches(lexicon, beam, sources[slot], matchNode, extraCostBySlot[slot]);
     }
   }
 }
 
-/** Lowers `beam.costLimit` until about `maxCount` prefixes remain, and returns the distinct ones. */
-export function pruneBeam(beam: PrefixBeam, maxCount: number): Prefix[] {
-  if (beam.prefixes.length > maxCount) {
-    const sortedCosts = new Int32Array(beam.prefixes.map((prefix) => prefix.estimatedCost)).sort();
-    beam.costLimit = Math.min(beam.costLimit, sortedCosts[maxCount - 1]);
-  }
-  const survivors: Prefix[] = [];
-  const indexByNode = new Map<number, number>();
-  for (const prefix of beam.prefixes) {
-    if (prefix.estimatedCost > beam.costLimit) {
-      continue;
+/** Merges prefixes into `groups`. The lists are short, so insertion beats sorting. */
+export function insertPrefixes(groups: Prefix[][], prefixes: readonly Prefix[]): void {
+  for (const prefix of prefixes) {
+    const group = groups[prefix.slot];
+    let index = group.length;
+    for (; index > 0 && group[index - 1].estimatedCost > prefix.estimatedCost; index--) {
+      group[index] = group[index - 1];
     }
-    const index = indexByNode.get(prefix.node);
-    if (index === undefined || survivors[index].start !== prefix.start) {
-      indexByNode.set(prefix.node, survivors.length);
+    group[index] = prefix;
+  }
+}
+
+/** The best `maxCount` distinct prefixes, best first. Lowers `beam.costLimit` to match. */
+export function pruneBeam(beam: PrefixBeam, maxCount: number): Prefix[] {
+  const { prefixes, costLimit } = beam;
+  const count = prefixes.length;
+  // A typed array sorts natively, so each index is packed beneath its margin to the limit.
+  const sortKeys = new Int32Array(count);
+  for (let index = 0; index < count; index++) {
+    sortKeys[index] = (costLimit - prefixes[index].estimatedCost) * count + index;
+  }
+  sortKeys.sort();
+
+  const survivors: Prefix[] = [];
+  const survivorNodes: number[] = [];
+  for (let rank = count - 1; rank >= 0 && sortKeys[rank] >= 0; rank--) {
+    const prefix = prefixes[sortKeys[rank] % count];
+    const sameNodeIndex = survivorNodes.indexOf(prefix.node);
+    if (sameNodeIndex === -1 || survivors[sameNodeIndex].start !== prefix.start) {
       survivors.push(prefix);
-    } else if (prefix.spellingCost < survivors[index].spellingCost) {
-      survivors[index] = prefix;
+      survivorNodes.push(prefix.node);
+    }
+    if (survivors.length === maxCount) {
+      beam.costLimit = prefix.estimatedCost;
+      break;
     }
   }
   return survivors;

@@ -5,6 +5,7 @@ import { MAX_HALF_EDITS, REPEATED_TYPO_DISCOUNT, TYPOS } from '../typos';
 import {
   extendPrefixes,
   groupBySlot,
+  insertPrefixes,
   pruneBeam,
   type Prefix,
   type PrefixBeam,
@@ -71,9 +72,11 @@ function addUntypedPhonemes(
   prefixes: readonly Prefix[],
   costLimit: number,
 ): PrefixesBySlot {
-  const beam: PrefixBeam = { prefixes: prefixes.slice(), width: MAX_COST, costLimit };
-  extendPrefixes(lexicon, beam, groupBySlot(prefixes), '', NO_SPACE_COSTS);
-  return groupBySlot(beam.prefixes);
+  const groups = groupBySlot(prefixes);
+  const beam: PrefixBeam = { prefixes: [], width: MAX_COST, costLimit };
+  extendPrefixes(lexicon, beam, groups, '', NO_SPACE_COSTS);
+  insertPrefixes(groups, beam.prefixes);
+  return groups;
 }
 
 /** Swapped letters within one phoneme are ordinary matches; this handles a swap between two. */

@@ -32,14 +32,14 @@ export function updateStyleWeights(
   }
   const { styleCount, variantStyleRatio } = lexicon;
   const weights = previousWeights.slice();
-  let total = 0;
-  for (let style = 0; style < styleCount; style++) {
-    let weight = weights[style];
-    for (let prefix = wordPrefix; prefix.previous !== null; prefix = prefix.previous) {
-      weight *= variantStyleRatio[prefix.variant * styleCount + style];
+  let total = 1;
+  for (let prefix = wordPrefix; prefix.previous; prefix = prefix.previous) {
+    const firstRatio = prefix.variant * styleCount;
+    total = 0;
+    for (let style = 0; style < styleCount; style++) {
+      weights[style] *= variantStyleRatio[firstRatio + style];
+      total += weights[style];
     }
-    weights[style] = weight;
-    total += weight;
   }
   const scale = (1 - STYLE_CHANGE_PROBABILITY) / total;
   for (let style = 0; style < styleCount; style++) {

@@ -19,12 +19,12 @@ import {
 import type { PrefixColumn } from './prefixColumn';
 import { listCompletions, listWholeWords, type WordMatch } from './wordMatch';
 
-const MAX_EXTENSION_COUNT = 10;
+const MAX_EXTENSION_COUNT = 8;
 const HYPOTHESIS_BEAM_WIDTH = 900;
 /** More would fill the column with readings that differ only in words long past. */
 const MAX_HISTORIES_PER_WORD = 2;
-/** No context makes a word much more than e^7 times as likely as it is alone. */
-const MAX_CONTEXT_GAIN = 700;
+/** For pruning, context is assumed to make a word at most e^4 times as likely as it is alone. */
+const MAX_CONTEXT_GAIN = 400;
 /** Two Latin words nearly always have a Space between them: `adress` is not "a dress". */
 const LATIN_JOIN_COST = 600;
 

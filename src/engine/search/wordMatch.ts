@@ -21,7 +21,7 @@ export type WordMatch = Readonly<{
 
 const COMPLETION_COST = 550;
 const UNTYPED_PHONEME_COST = 70;
-const MAX_COMPLETION_COUNT = 5;
+const MAX_COMPLETION_COUNT = 3;
 
 export function createWordMatch(
   wordId: number,
