@@ -40,7 +40,7 @@ export function readPriorPhonemes(): Phoneme[] {
   const rows = readTable('authored/spelling-variants.tsv', {
     ...PHONEME_COLUMNS,
     key: v.string(),
-    spellings: v.pipe(v.string(), v.regex(/^(([a-z]{1,5}|_):[\d.]+ ?)+$/)),
+    spellings: v.pipe(v.string(), v.regex(/^(([a-z]{1,4}|_):[\d.]+ ?)+$/)),
   });
   return rows.map(({ spellings, ...phoneme }) => {
     const pairs = spellings.split(' ').map((pair) => pair.split(':'));

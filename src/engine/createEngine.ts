@@ -1,5 +1,6 @@
 import { listCandidates } from './candidates/candidateList';
 import { listSegmentOptions } from './candidates/segmentOptions';
+import { findEnglishCorrection } from './englishWords';
 import { createLearnedIndex } from './learnedIndex';
 import { parseLeftContext } from './leftContext';
 import { readLexicon } from './lexicon/readLexicon';
@@ -34,7 +35,11 @@ function validateRequest(request: DecodeRequest): Required<DecodeRequest> {
 export function createEngine(lexiconFile: ArrayBuffer): Engine {
   const lexicon = readLexicon(lexiconFile);
   const normalizeRoman = memoize(createRomanNormalizer(lexicon.romanKeyRules));
-  const model: Model = { lexicon, learned: createLearnedIndex(normalizeRoman) };
+  const model: Model = {
+    lexicon,
+    learned: createLearnedIndex(normalizeRoman),
+    findEnglishCorrection: memoize((letters) => findEnglishCorrection(lexicon, letters)),
+  };
   let decode = createDecoder(model);
 
   return {

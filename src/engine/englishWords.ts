@@ -13,6 +13,7 @@ import { HALF_EDIT_COST, HALF_EDITS_PER_EDIT } from './typos';
 
 export type EnglishCorrection = Readonly<{ wordId: number; typoCost: number }>;
 
+const MAX_EDIT_COUNT = 2;
 /** Rarity of each edit. English is misspelled by ear as well as mistyped, so all kinds cost alike. */
 const MISSPELLING_RARITY_COST = 500;
 /** People seldom get the first letter wrong: `adress` is address, not dress. */
@@ -80,13 +81,14 @@ export function findEnglishCorrection(lexicon: Lexicon, letters: string): Englis
         break;
       }
       const start = textStart[wordId];
-      const firstLetterCost = lexicon.text[start] === firstLetterCode ? 0 : FIRST_LETTER_COST;
-      const editCount = typoBudget - firstLetterCost > MIN_TWO_EDIT_COST ? 2 : 1;
       const lengthDifference = textStart[wordId + 1] - start - letterCount;
+      if (lengthDifference > MAX_EDIT_COUNT || lengthDifference < -MAX_EDIT_COUNT) {
+        continue;
+      }
+      const firstLetterCost = lexicon.text[start] === firstLetterCode ? 0 : FIRST_LETTER_COST;
+      const editCount = typoBudget - firstLetterCost > MIN_TWO_EDIT_COST ? MAX_EDIT_COUNT : 1;
       if (
         typoBudget - firstLetterCost > minTypoCost &&
-        lengthDifference <= editCount &&
-        lengthDifference >= -editCount &&
         areLettersSimilar(letterMask, englishLetterMask[wordId], editCount) &&
         !comparedIds.has(wordId)
       ) {

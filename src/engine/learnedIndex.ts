@@ -51,6 +51,9 @@ export function createLearnedIndex(normalizeRoman: NormalizeRoman): LearnedIndex
   }
 
   function findByEquivalentSpelling(roman: string): readonly LearnedEntry[] {
+    if (indexedEntries.length === 0) {
+      return NO_ENTRIES;
+    }
     return entriesByRomanKey.get(normalizeRoman(roman)) ?? NO_ENTRIES;
   }
 

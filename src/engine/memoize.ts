@@ -1,5 +1,5 @@
 /** Consecutive keystrokes ask for the same few words and spellings, so a small cache suffices. */
-const MAX_CACHE_SIZE = 2000;
+const MAX_CACHE_SIZE = 1000;
 
 /** Caches a pure function. A full cache is emptied, which keeps memory use flat. */
 export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {

@@ -1,4 +1,5 @@
 import type { RomanKeyRules } from './lexicon/format';
+import { memoize } from './memoize';
 
 export type NormalizeRoman = (roman: string) => string;
 
@@ -8,25 +9,34 @@ function buildAlternation(keyBySpelling: Record<string, string>): string {
     .join('|');
 }
 
-/** The returned function rewrites each syllable's parts. Letters outside any syllable are kept. */
+/**
+ * The returned function rewrites each onset, vowel and coda, and keeps any other letters. It works on
+ * one run of vowels and the following consonants at a time, so that the slow patterns can be cached.
+ */
 export function createRomanNormalizer(rules: RomanKeyRules): NormalizeRoman {
-  const onset = buildAlternation(rules.onset);
-  const vowel = buildAlternation(rules.vowel);
-  const coda = buildAlternation(rules.coda);
-  // The coda is lazy, so that the k of "deekrap" starts the second syllable.
-  const syllablePattern = new RegExp(
-    `(${onset})?(${vowel})(${coda})??(?=$|(?:${onset})[aeiou])`,
-    'g',
-  );
+  const [onset, vowel, coda] = [rules.onset, rules.vowel, rules.coda].map(buildAlternation);
 
-  return (roman) =>
-    roman
-      .toLowerCase()
-      .replace(
-        syllablePattern,
-        (_syllable, onsetSpelling = '', vowelSpelling: string, codaSpelling = '') =>
-          (rules.onset[onsetSpelling] ?? '') +
+  const createRunNormalizer = (pattern: RegExp): NormalizeRoman =>
+    memoize((run) =>
+      run.replace(
+        pattern,
+        (_match, vowelSpelling: string, codaSpelling: string, onsetSpelling: string) =>
           rules.vowel[vowelSpelling] +
-          (rules.coda[codaSpelling] ?? ''),
-      );
+          (rules.coda[codaSpelling] ?? '') +
+          (rules.onset[onsetSpelling] ?? ''),
+      ),
+    );
+  // An empty coda is tried first, so that the k of "deekrap" starts the second syllable.
+  const normalizeInnerRun = createRunNormalizer(new RegExp(`(${vowel})(|${coda})(${onset})$`));
+  const normalizeLastRun = createRunNormalizer(new RegExp(`(${vowel})(|${coda})()$`));
+
+  return (roman) => {
+    const [firstOnset, ...runs] = roman.toLowerCase().split(/([aeiou]+[^aeiou]*)/);
+    let key = rules.onset[firstOnset] ?? firstOnset;
+    // `split` leaves an empty string after each run.
+    for (let index = 0; index < runs.length; index += 2) {
+      key += (index === runs.length - 2 ? normalizeLastRun : normalizeInnerRun)(runs[index]);
+    }
+    return key;
+  };
 }

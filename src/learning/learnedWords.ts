@@ -27,7 +27,7 @@ function isLearnedWord(input: unknown): boolean {
 export const LEARNED_WORDS_FILE: RecordFile<readonly LearnedWord[]> = {
   fileName: 'learned-words.json',
   version: 1,
-  schema: v.array(v.custom<LearnedWord>(isLearnedWord)),
+  schema: v.custom<LearnedWord[]>((input) => Array.isArray(input) && input.every(isLearnedWord)),
   excludeFromBackup: true,
 };
 

@@ -1,4 +1,4 @@
-import { findEnglishCorrection, findEnglishWordId } from '../englishWords';
+import { findEnglishWordId } from '../englishWords';
 import { Slot } from '../lexicon/format';
 import { endPhrase } from '../search/decoder';
 import { createRawMatch } from '../search/derivedWords';
@@ -42,7 +42,7 @@ export function findEnglishGuess(
   request: Required<DecodeRequest>,
 ): Hypothesis | null {
   const buffer = request.input.slice(request.bufferStart);
-  const correction = findEnglishCorrection(model.lexicon, buffer.toLowerCase());
+  const correction = model.findEnglishCorrection(buffer.toLowerCase());
   if (correction === null) {
     return null;
   }

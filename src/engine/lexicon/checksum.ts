@@ -8,9 +8,10 @@ export function computeChecksum(sections: Sections): number {
   let checksum = 0;
   for (const name of SECTION_NAMES) {
     const section = sections[name];
-    const stride = Math.ceil(section.length / SAMPLES_PER_SECTION);
-    checksum = (Math.imul(checksum, 31) + section.length) | 0;
-    for (let index = 0; index < section.length; index += stride) {
+    const { length } = section;
+    const stride = Math.ceil(length / SAMPLES_PER_SECTION);
+    checksum = (Math.imul(checksum, 31) + length) | 0;
+    for (let index = 0; index < length; index += stride) {
       checksum = (Math.imul(checksum, 31) + section[index]) | 0;
     }
   }

@@ -129,4 +129,4 @@ export const SYLLABLE_SYMBOL = 1;
 export const FIRST_PHONEME_SYMBOL = 2;
 
 /** The longest spelling of a phoneme, plus one inserted letter. */
-export const MAX_MATCH_LENGTH = 6;
+export const MAX_MATCH_LENGTH = 5;

@@ -55,9 +55,11 @@ export function readLexicon(buffer: ArrayBuffer): Lexicon {
   const sections = readSections(buffer, header);
   assertValid(computeChecksum(sections) === checksum, `contents do not match checksum ${checksum}`);
 
-  const metadata = JSON.parse(String.fromCharCode(...sections.metadata)) as LexiconMetadata;
+  const metadata = JSON.parse(
+    Reflect.apply(String.fromCharCode, null, sections.metadata),
+  ) as LexiconMetadata;
   const getWordText = memoize((wordId: number) =>
     readString(sections.text, sections.textStart, wordId),
   );
-  return { ...sections, ...metadata, getWordText };
+  return { getWordText, ...metadata, ...sections };
 }

@@ -1,4 +1,5 @@
 import { getSeparator } from '../segments';
+import type { EnglishCorrection } from '../englishWords';
 import type { LearnedIndex } from '../learnedIndex';
 import { parseLeftContext } from '../leftContext';
 import { getTransitionCost } from '../lexicon/bigrams';
@@ -12,7 +13,11 @@ import { createUniformStyleWeights, updateStyleWeights, type StyleWeights } from
 import { createWordMatch, type WordMatch } from './wordMatch';
 
 /** Everything that scores a reading. */
-export type Model = Readonly<{ lexicon: Lexicon; learned: LearnedIndex }>;
+export type Model = Readonly<{
+  lexicon: Lexicon;
+  learned: LearnedIndex;
+  findEnglishCorrection(letters: string): EnglishCorrection | null;
+}>;
 
 /** A reading of the input up to a word end, as a linked list from its last word. */
 export type Hypothesis = Readonly<{

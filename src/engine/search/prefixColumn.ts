@@ -97,6 +97,9 @@ function findTransposedPrefixes(
     const spelling = letters.slice(start, end - 2) + letters[end - 1];
     extendColumn(lexicon, beam, columns[start], spelling, tokenStart);
   }
+  if (beam.prefixes.length === 0) {
+    return NO_PREFIXES;
+  }
   const transposedPrefixes = beam.prefixes.map((prefix) => {
     const halfEdits = prefix.halfEdits + TYPOS.transposition.halfEdits;
     const editCost = TYPOS.transposition.cost - (prefix.halfEdits > 0 ? REPEATED_TYPO_DISCOUNT : 0);
@@ -150,8 +153,10 @@ export function advancePrefixes(
   );
   for (let swapEnd = end; swapEnd >= Math.max(tokenStart, end - MAX_MATCH_LENGTH) + 2; swapEnd--) {
     const sources = swapEnd === end ? transposedPrefixes : columns[swapEnd].transposedPrefixes;
-    const spelling = letters[swapEnd - 2] + letters.slice(swapEnd);
-    extendPrefixes(lexicon, beam, sources, spelling, NO_SPACE_COSTS);
+    if (sources !== NO_PREFIXES) {
+      const spelling = letters[swapEnd - 2] + letters.slice(swapEnd);
+      extendPrefixes(lexicon, beam, sources, spelling, NO_SPACE_COSTS);
+    }
   }
 
   const survivors = pruneBeam(beam, beamSize.maxCount);

@@ -14,17 +14,23 @@ import {
   createEmptyColumn,
   startWords,
   type BeamSize,
+  type PrefixColumn,
   type TrieRoot,
 } from './prefixColumn';
 import { listWholeWords } from './wordMatch';
 
-const BEAM_SIZE: BeamSize = { width: 1500, maxCount: 120 };
+const BEAM_SIZE: BeamSize = { width: 1400, maxCount: 100 };
 const MAX_WORD_LETTERS = 24;
 const MAX_WORDS_PER_END = 40;
 
 function listSyllableRoots({ wordTrieBase, wordTrieLabel }: Lexicon): TrieRoot[] {
   const node = findChild(wordTrieBase, wordTrieLabel, ROOT_NODE, SYLLABLE_SYMBOL);
   return node === NO_NODE ? [] : [{ node, slot: Slot.onset }];
+}
+
+function removeEditedPrefixes(column: PrefixColumn): PrefixColumn {
+  const prefixes = column.prefixes.map((group) => group.filter(({ halfEdits }) => halfEdits === 0));
+  return { ...column, prefixes };
 }
 
 /** `previous` followed by each word or syllable that `input` spells exactly from `start`. */
@@ -45,9 +51,8 @@ export function searchSingleWords(
   const hypotheses: Hypothesis[] = [];
   for (let length = 1; length <= letters.length; length++) {
     const column = advancePrefixes(lexicon, columns, letters.slice(0, length), 0, BEAM_SIZE);
-    columns.push(column);
-    const extensions = listWholeWords(lexicon, column)
-      .filter((match) => match.prefix?.halfEdits === 0)
+    columns.push(removeEditedPrefixes(column));
+    const extensions = listWholeWords(lexicon, columns[length])
       .map((match): Extension => {
         const cost = getExtensionCost(lexicon, previous, match);
         return { previous, match: { ...match, start }, cost };

@@ -125,12 +125,12 @@ export function createInputSession(host: KeyboardHost, onChange: () => void): In
     if (snapshot === null || isSnapshotStale) {
       const context = getTypingContext();
       const next: InputSnapshot = {
-        ...(context === null ? EMPTY_BAR_CONTENT : createBarContent(context, state)),
         settings: data.getSettings(),
         traits,
         mode: getMode(),
         banner: context !== null && plan.getRemainingWordCount() === 0 ? limitBanner : null,
         notice: data.getNotice(),
+        ...(context === null ? EMPTY_BAR_CONTENT : createBarContent(context, state)),
       };
       snapshot = snapshot === null ? next : reuseUnchangedFields(snapshot, next);
       isSnapshotStale = false;
