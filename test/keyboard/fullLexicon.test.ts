@@ -1,5 +1,5 @@
 import { readLexiconFile } from '../../scripts/lexicon/lexiconFile';
-import { openKeyboard, readWordsUsed, typeKeys } from '../support/typingFixture';
+import { openKeyboard, readLearnedTexts, readWordsUsed, typeKeys } from '../support/typingFixture';
 
 const lexicon = readLexiconFile();
 
@@ -27,4 +27,34 @@ test('a word typed in syllables counts once', () => {
   keyboard.typeText('sa wat dee ');
 
   expect(readWordsUsed(keyboard)).toBe(1);
+});
+
+describe('the repetition mark', () => {
+  test('is not counted', () => {
+    const keyboard = openKeyboard({ lexicon, plan: { kind: 'free', wordsUsed: 0 } });
+    keyboard.typeText('makmak ');
+
+    expect(readWordsUsed(keyboard)).toBe(1);
+  });
+
+  test('is committed with the last free word', () => {
+    expect(typeKeys('makmak ', { lexicon, plan: { kind: 'free', wordsUsed: 19 } })).toBe('มากๆ');
+  });
+
+  test('is not learned as a reading of the repeated letters', () => {
+    const keyboard = openKeyboard({ lexicon });
+    keyboard.typeText('dek dek');
+    keyboard.tapCandidate('ๆ');
+
+    expect(readLearnedTexts(keyboard)).toEqual([]);
+  });
+
+  test('follows autoSpace when it is a suggestion', () => {
+    const keyboard = openKeyboard({ lexicon, settings: { autoSpace: true } });
+    keyboard.field.setText('เด็ก');
+    const index = keyboard.getSnapshot().suggestions.indexOf('ๆ');
+    keyboard.performAction({ kind: 'selectSuggestion', index });
+
+    expect(keyboard.field.getText()).toBe('เด็ก ๆ');
+  });
 });

@@ -1,12 +1,13 @@
 import type { Segment } from '../../engine/types';
 import { startsInsideGrapheme } from '../document/graphemes';
 import { countUnchangedSegments, getTextAfter, type Run } from './run';
+import { isThaiWord } from './thaiWords';
 
 /** An edit before the caret. `wordCount` is the net number of Thai words, and may be negative. */
 export type TextChange = Readonly<{ deletedText: string; insertedText: string; wordCount: number }>;
 
 function countThaiWords(segments: readonly Segment[]): number {
-  return segments.filter((segment) => segment.kind === 'thai').length;
+  return segments.filter(isThaiWord).length;
 }
 
 export function countAddedWords(run: Run, segments: readonly Segment[]): number {
@@ -34,8 +35,8 @@ export function applyWordLimit(
   segments: readonly Segment[],
   remainingWordCount: number,
 ): readonly Segment[] {
-  const thaiSegments = segments.filter((segment) => segment.kind === 'thai');
-  const firstExcess = thaiSegments.at(countThaiWords(run.segments) + remainingWordCount);
+  const allowedWordCount = countThaiWords(run.segments) + remainingWordCount;
+  const firstExcess = segments.filter(isThaiWord).at(allowedWordCount);
   if (firstExcess === undefined) {
     return segments;
   }

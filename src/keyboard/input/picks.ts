@@ -1,5 +1,6 @@
 import { isSameSegment } from '../../engine/segments';
 import type { Segment } from '../../engine/types';
+import { isThaiWord } from './thaiWords';
 
 type PickedText = Readonly<{ roman: string; thai: string }>;
 
@@ -35,7 +36,7 @@ export function listPicks(
   ];
   const picksByText = new Map<string, PickedText>();
   for (const group of groups) {
-    if (group.length > 0 && group.every(({ kind }) => kind === 'thai')) {
+    if (group.length > 0 && isThaiWord(group[0]) && group.every(({ kind }) => kind === 'thai')) {
       const roman = group.map((segment) => segment.roman.toLowerCase()).join('');
       const thai = group.map((segment) => segment.thai).join('');
       picksByText.set(thai, { roman, thai });

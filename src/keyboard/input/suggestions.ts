@@ -1,8 +1,8 @@
 import { getSeparator } from './spacing';
 import { IDLE_STATE, type InputState, type TypingContext } from './state';
+import { isThaiWord } from './thaiWords';
 
 const SUGGESTION_COUNT = 5;
-const REPETITION_MARK = 'ๆ';
 
 export function getSuggestions({ engine, field, plan, settings }: TypingContext): string[] {
   if (plan.getRemainingWordCount() === 0) {
@@ -19,9 +19,9 @@ export function commitSuggestion(
   { field, plan, settings }: TypingContext,
   word: string,
 ): InputState {
-  const isWord = word !== REPETITION_MARK;
-  const separator = getSeparator(field.getLeftText(), 'thai', settings.autoSpace && isWord);
-  const change = { deletedText: '', insertedText: separator + word, wordCount: isWord ? 1 : 0 };
+  const separator = getSeparator(field.getLeftText(), 'thai', settings.autoSpace);
+  const wordCount = isThaiWord({ kind: 'thai', thai: word }) ? 1 : 0;
+  const change = { deletedText: '', insertedText: separator + word, wordCount };
   field.commitText(change.insertedText);
   const revertRecords = plan.countWords(change.wordCount);
   return { ...IDLE_STATE, undo: { change, composition: null, revertRecords } };
