@@ -1,8 +1,14 @@
 import type { TypingDriver } from '../support/typingDriver';
-import { getPanel, openKeyboard, readLearnedTexts } from '../support/typingFixture';
+import {
+  getPanel,
+  openKeyboard,
+  readLearnedTexts,
+  readWordsUsed,
+  type KeyboardOptions,
+} from '../support/typingFixture';
 
-function openEditor(keys: string) {
-  const keyboard = openKeyboard();
+function openEditor(keys: string, options?: KeyboardOptions) {
+  const keyboard = openKeyboard(options);
   keyboard.typeText(keys);
   keyboard.performAction({ kind: 'openSegmentEditor', index: 0 });
   return keyboard;
@@ -62,6 +68,14 @@ test('keeps a later choice when an earlier segment changes', () => {
   expect(getPanel(keyboard, 'segmentEditor').resultText).toBe('ขาวไปข่าว');
 });
 
+test('adjacent choices that are common words stay separate words', () => {
+  const keyboard = openEditor('khaokhao', { settings: { autoSpace: true } });
+  chooseOption(keyboard, 0, 'ข้าว');
+  chooseOption(keyboard, 1, 'ขาว');
+
+  expect(getPanel(keyboard, 'segmentEditor').resultText).toBe('ข้าว ขาว');
+});
+
 test('changes a word that Space has already committed', () => {
   const keyboard = openEditor('kin pai kin khao krap');
   chooseOption(keyboard, 2, 'ข่าว');
@@ -82,8 +96,8 @@ test('Cancel discards the changes and keeps the buffer', () => {
 describe.each(['jerthipakrap', 'jer thi pa krap'])(
   'a name assembled from syllables in %p',
   (keys) => {
-    function assembleName() {
-      const keyboard = openEditor(keys);
+    function assembleName(options?: KeyboardOptions) {
+      const keyboard = openEditor(keys, options);
       chooseOption(keyboard, 1, 'ทิ');
       chooseOption(keyboard, 2, 'ภา');
       keyboard.performAction({ kind: 'confirmSegmentEditor' });
@@ -92,6 +106,20 @@ describe.each(['jerthipakrap', 'jer thi pa krap'])(
 
     test('is learned whole', () => {
       expect(readLearnedTexts(assembleName())).toContain('ทิภา');
+    });
+
+    test('is not learned syllable by syllable', () => {
+      expect(readLearnedTexts(assembleName())).not.toContain('ภา');
+    });
+
+    test('is not divided by autoSpace', () => {
+      const keyboard = assembleName({ settings: { autoSpace: true } });
+
+      expect(keyboard.field.getText()).toBe('เจอ ทิภา ครับ');
+    });
+
+    test('counts as one word', () => {
+      expect(readWordsUsed(assembleName({ plan: { kind: 'free', wordsUsed: 0 } }))).toBe(3);
     });
 
     test('is candidate 1 the next time', () => {

@@ -34,7 +34,7 @@ const READINGS = {
   wat: ['วัด'],
 };
 
-const GLOSSES: Readonly<Record<string, string>> = { ข้าว: 'rice' };
+const GLOSSES: Readonly<Record<string, string>> = { ข้าว: 'rice', ขาว: 'white' };
 
 const FIXTURE_LEXICON = buildLexicon({
   entries: Object.entries(READINGS).flatMap(([roman, words]) =>
@@ -58,7 +58,7 @@ const FIXTURE_LEXICON = buildLexicon({
   })),
 });
 
-type KeyboardOptions = Readonly<{
+export type KeyboardOptions = Readonly<{
   lexicon?: ArrayBuffer;
   device?: FakeDevice;
   plan?: PlanSeed;

@@ -1,24 +1,8 @@
-import { isSameSegment } from '../../engine/segments';
 import type { Segment } from '../../engine/types';
+import { groupChosenSegments } from './segmentEditor';
 import { isThaiWord } from './thaiWords';
 
 type PickedText = Readonly<{ roman: string; thai: string }>;
-
-/** Runs of adjacent segments that the user chose, such as the syllables of a name. */
-function groupChosenSegments(
-  segments: readonly Segment[],
-  chosenSegments: readonly Segment[],
-): Segment[][] {
-  const groups: Segment[][] = [[]];
-  for (const segment of segments) {
-    if (chosenSegments.some((chosen) => isSameSegment(chosen, segment))) {
-      groups[groups.length - 1].push(segment);
-    } else {
-      groups.push([]);
-    }
-  }
-  return groups;
-}
 
 /**
  * What to learn from committing `segments`: each Thai word, each group of adjacent chosen segments,

@@ -3,6 +3,7 @@ import type { Engine, Segment } from '../../engine/types';
 import { decodeWithSegments } from './composition';
 import { countUnchangedSegments, createRequest } from './run';
 import type { CompositionInput, SegmentEditor } from './state';
+import { isThaiWord } from './thaiWords';
 
 const OPTION_COUNT = 48;
 
@@ -47,4 +48,40 @@ export function chooseOption(
     ]),
     chosenSegments: [...earlierChoices, option, ...laterChoices],
   };
+}
+
+/** Partitions `segments`: adjacent chosen Thai words share a group, and every other is alone. */
+export function groupChosenSegments(
+  segments: readonly Segment[],
+  chosenSegments: readonly Segment[],
+): Segment[][] {
+  const groups: Segment[][] = [];
+  let isPreviousChosen = false;
+  for (const segment of segments) {
+    const isChosen =
+      isThaiWord(segment) && chosenSegments.some((chosen) => isSameSegment(chosen, segment));
+    if (isChosen && isPreviousChosen) {
+      groups[groups.length - 1].push(segment);
+    } else {
+      groups.push([segment]);
+    }
+    isPreviousChosen = isChosen;
+  }
+  return groups;
+}
+
+function concatenateSegments(first: Segment, second: Segment): Segment {
+  const roman = first.roman + second.roman;
+  return { ...first, end: second.end, roman, thai: first.thai + second.thai };
+}
+
+/**
+ * The reading to commit. Adjacent chosen segments are the syllables of a name, and become one word,
+ * unless each of them is a common word, which is one that has a gloss.
+ */
+export function getResultSegments(engine: Engine, editor: SegmentEditor): Segment[] {
+  return groupChosenSegments(editor.segments, editor.chosenSegments).flatMap((group) => {
+    const isName = group.length > 1 && group.some(({ thai }) => engine.getGloss(thai) === null);
+    return isName ? group.reduce(concatenateSegments) : group;
+  });
 }

@@ -2,6 +2,7 @@ import { isSameSegment, joinSegments } from '../../engine/segments';
 import type { Candidate } from '../../engine/types';
 import { getChangedSegments } from './composition';
 import type { Run } from './run';
+import { getResultSegments } from './segmentEditor';
 import type { InputState, SegmentEditor, TypingContext } from './state';
 import { getSuggestions } from './suggestions';
 import type { InputPanel, InputSnapshot } from './types';
@@ -42,12 +43,13 @@ function formatCandidates(
 function createEditorPanel(
   { engine, settings }: TypingContext,
   { fixedCount }: Run,
-  { segments, selectedIndex, options }: SegmentEditor,
+  editor: SegmentEditor,
 ): InputPanel {
-  const editableSegments = segments.slice(fixedCount);
+  const { segments, selectedIndex, options } = editor;
+  const resultSegments = getResultSegments(engine, editor).slice(fixedCount);
   return {
     kind: 'segmentEditor',
-    segments: editableSegments.map(({ roman, thai }) => ({ roman, thai })),
+    segments: segments.slice(fixedCount).map(({ roman, thai }) => ({ roman, thai })),
     selectedSegmentIndex: selectedIndex - fixedCount,
     options: options.map((option) => ({
       text: option.thai,
@@ -55,7 +57,7 @@ function createEditorPanel(
       roman: option.roman,
       isSelected: isSameSegment(option, segments[selectedIndex]),
     })),
-    resultText: joinSegments(editableSegments, settings.autoSpace),
+    resultText: joinSegments(resultSegments, settings.autoSpace),
   };
 }
 

@@ -2,7 +2,12 @@ import type { Candidate } from '../../engine/types';
 import { commitSelection, getRawSegments } from './commit';
 import { decodeComposition } from './composition';
 import { pressBackspace, pressReturn, pressSpace, typeCharacter } from './keyActions';
-import { chooseOption, createSegmentEditor, selectSegment } from './segmentEditor';
+import {
+  chooseOption,
+  createSegmentEditor,
+  getResultSegments,
+  selectSegment,
+} from './segmentEditor';
 import type { IdleState, InputState, TypingContext } from './state';
 import { commitSuggestion, getSuggestions } from './suggestions';
 import type { InputAction } from './types';
@@ -61,8 +66,10 @@ function applyEditorAction(
         ? { ...state, editor: chooseOption(engine, composition, editor, option) }
         : state;
     }
-    case 'confirmSegmentEditor':
-      return commitSelection(context, composition, editor.segments, editor.chosenSegments);
+    case 'confirmSegmentEditor': {
+      const segments = getResultSegments(engine, editor);
+      return commitSelection(context, composition, segments, editor.chosenSegments);
+    }
     case 'cancelSegmentEditor':
       return { kind: 'composing', composition, undo: null };
     default:
