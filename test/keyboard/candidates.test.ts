@@ -63,6 +63,15 @@ describe('the candidate bar', () => {
     expect(keyboard.field.getText()).toBe('receive it ');
   });
 
+  test('separates the next word from tapped raw text', () => {
+    const keyboard = openKeyboard();
+    keyboard.typeText('kin');
+    keyboard.performAction({ kind: 'selectRawText' });
+    keyboard.typeText('hello ');
+
+    expect(keyboard.field.getText()).toBe('kin hello ');
+  });
+
   test('ignores an index that it does not have', () => {
     const keyboard = openKeyboard();
     keyboard.typeText('kin');

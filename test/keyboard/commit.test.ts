@@ -29,6 +29,12 @@ test.each([
   ['punctuation after Space stays beside the Thai word', 'kin ?', 'กิน?'],
   ['a full stop between Thai words leaves them Thai', 'kin.pai ', 'กิน.ไป'],
   ['quoted words are converted', "'kin khao'", "'กินข้าว'"],
+  ['a Space before an opening single quote is kept', "pai 'kin' krap ", "ไป 'กิน' ครับ"],
+  ['a Space before an opening double quote is kept', 'pai "kin" krap ', 'ไป "กิน" ครับ'],
+  ['a closing quote after Space stays beside the Thai word', '"kin "', '"กิน"'],
+  ['an operator typed between Spaces keeps both', 'kin & pai ', 'กิน & ไป'],
+  ['a Space before an emoticon is kept', 'kin :)', 'กิน :)'],
+  ['a contraction after a closed quotation stays Latin', "'kin?' ta's ", "'กิน?' ta's "],
 ])('%s', (_title, keys, expectedText) => {
   expect(typeKeys(keys)).toBe(expectedText);
 });
@@ -54,6 +60,17 @@ test.each(['google.com', '@kin', "don't"])(
   '%s between Thai words gets a space on each side',
   (word) => {
     expect(typeKeys(`pai ${word} krap `)).toBe(`ไป ${word} ครับ`);
+  },
+);
+
+test.each(['selectRawText', 'toggleEnglishMode', 'endComposition'] as const)(
+  '%s restores the typed text of a complete address',
+  (kind) => {
+    const keyboard = openKeyboard();
+    keyboard.typeText('google.com');
+    keyboard.performAction({ kind });
+
+    expect(keyboard.field.getText()).toBe('google.com');
   },
 );
 

@@ -75,6 +75,25 @@ describe('the EN key', () => {
     expect(keyboard.field.getText()).toBe('ไป kin ครับ');
   });
 
+  test('keeps a Space that was typed before a number', () => {
+    const keyboard = openKeyboard();
+    keyboard.typeText('pai ');
+    keyboard.performAction({ kind: 'toggleEnglishMode' });
+    keyboard.typeText('15 days');
+
+    expect(keyboard.field.getText()).toBe('ไป 15 days');
+  });
+
+  test('separates the next word from a tapped English guess', () => {
+    const keyboard = openKeyboard();
+    keyboard.typeText('recieve');
+    keyboard.tapCandidate('receive');
+    keyboard.performAction({ kind: 'toggleEnglishMode' });
+    keyboard.typeText('it');
+
+    expect(keyboard.field.getText()).toBe('receive it');
+  });
+
   test('keeps a half-typed word in Latin letters', () => {
     const keyboard = openKeyboard();
     keyboard.typeText('pai kin');

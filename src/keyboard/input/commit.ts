@@ -8,7 +8,7 @@ import {
   getChangedSegments,
   showComposition,
 } from './composition';
-import type { Token } from './latinToken';
+import { completesLatinToken, type Token } from './latinToken';
 import { listPicks } from './picks';
 import { extendRun, type Run } from './run';
 import { getSeparator } from './spacing';
@@ -44,7 +44,7 @@ function commitSegments(
 }
 
 /** The reading that leaves the run as it is and the buffer in Latin letters. */
-export function getRawSegments({ run, buffer }: CompositionInput): readonly Segment[] {
+function getRawSegments({ run, buffer }: CompositionInput): readonly Segment[] {
   return appendRawText(run, run.segments, run.input + buffer);
 }
 
@@ -124,8 +124,8 @@ export function commitSelection(
   if (letters !== '') {
     return showComposition(context, createIsolatedInput(context, letters), undo);
   }
-  const endsInEnglish = commit.run.segments.at(-1)?.kind === 'english';
-  return { ...IDLE_STATE, undo, unspacedWordKind: endsInEnglish ? 'english' : null };
+  const endsInThai = commit.run.segments.at(-1)?.kind === 'thai';
+  return { ...IDLE_STATE, undo, unspacedWordKind: endsInThai ? null : 'latin' };
 }
 
 /** Commits `buffer` in Latin letters, after restoring the typed text of `token` where possible. */
@@ -145,6 +145,16 @@ export function commitLatinToken(
   if (latinText !== '') {
     field.commitText(getSeparator(field.getLeftText(), 'raw', false) + latinText);
   }
+}
+
+/** Commits the buffer as it was typed, together with an address that it completes. */
+export function commitRawText(context: TypingContext, composition: Composition): InputState {
+  const { token, buffer } = composition;
+  if (!completesLatinToken(token, buffer)) {
+    return commitSelection(context, composition, getRawSegments(composition));
+  }
+  commitLatinToken(context, token, buffer);
+  return { ...IDLE_STATE, unspacedWordKind: 'latin' };
 }
 
 /** Null when the committed text could not be verified, and is unchanged. */

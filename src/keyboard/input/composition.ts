@@ -1,7 +1,7 @@
 import { joinSegments } from '../../engine/segments';
 import type { Candidate, Engine, Segment } from '../../engine/types';
 import { countAddedWords } from './commitChange';
-import { endsInLatinToken } from './latinToken';
+import { completesLatinToken } from './latinToken';
 import { countUnchangedSegments, createRequest, createRun, type Run } from './run';
 import type { Composition, CompositionInput, InputState, TypingContext, UndoRecord } from './state';
 
@@ -52,8 +52,7 @@ export function decodeComposition(
   const candidates = isAtLimit
     ? [...ranked.slice(0, keptCount), ...listEnglishAlternatives(input, ranked.slice(keptCount))]
     : ranked;
-  const isLatinToken = token !== null && endsInLatinToken(token.typedText + buffer);
-  const spaceCommitsFirstCandidate = isBestAllowed && !isLatinToken;
+  const spaceCommitsFirstCandidate = isBestAllowed && !completesLatinToken(token, buffer);
   return { buffer, run, token, candidates, spaceCommitsFirstCandidate };
 }
 

@@ -4,6 +4,7 @@ import type { KeyboardHost } from '../host';
 import { DEFAULT_TRAITS, requiresPlainLatin } from './fieldTraits';
 import { commitFullBuffer } from './keyActions';
 import { applyLatinAction } from './latinActions';
+import { completesLatinToken } from './latinToken';
 import { createSessionData } from './sessionData';
 import { createBarContent, EMPTY_BAR_CONTENT, reuseUnchangedFields } from './snapshot';
 import { IDLE_STATE, type InputState, type TypingContext } from './state';
@@ -72,7 +73,8 @@ export function createInputSession(host: KeyboardHost, onChange: () => void): In
   function applyTypingAction(action: InputAction): void {
     const context = getTypingContext();
     if (context === null) {
-      applyLatinAction(field, action, getMode() === 'english');
+      applyLatinAction(field, state, action, getMode() === 'english');
+      state = IDLE_STATE;
       return;
     }
     const stateAfterCommit =
@@ -86,14 +88,31 @@ export function createInputSession(host: KeyboardHost, onChange: () => void): In
     }
   }
 
+  function endComposition(): void {
+    if (
+      state.kind !== 'idle' &&
+      completesLatinToken(state.composition.token, state.composition.buffer)
+    ) {
+      applyTypingAction({ kind: 'selectRawText' });
+    }
+    field.unmarkText();
+    state = IDLE_STATE;
+  }
+
+  /** A half-typed word continues in the other mode; a finished one keeps its pending space. */
+  function toggleEnglishMode(): void {
+    const unspacedWordKind = state.kind === 'idle' ? state.unspacedWordKind : null;
+    applyTypingAction({ kind: 'selectRawText' });
+    isEnglishMode = !isEnglishMode;
+    state = { ...IDLE_STATE, unspacedWordKind };
+  }
+
   function applyAction(action: InputAction): void {
     switch (action.kind) {
       case 'pressLimitBanner':
         return openUnlockScreen();
       case 'toggleEnglishMode':
-        applyTypingAction({ kind: 'selectRawText' });
-        isEnglishMode = !isEnglishMode;
-        return endComposition();
+        return toggleEnglishMode();
       case 'moveCaret':
         endComposition();
         return field.moveCaret(action.characterCount);
@@ -102,11 +121,6 @@ export function createInputSession(host: KeyboardHost, onChange: () => void): In
       default:
         return applyTypingAction(action);
     }
-  }
-
-  function endComposition(): void {
-    field.unmarkText();
-    state = IDLE_STATE;
   }
 
   function runQueuedActions(): void {

@@ -1,9 +1,10 @@
 import { commitDefault, commitLatinToken, undoCommit } from './commit';
 import type { TextChange } from './commitChange';
 import { showComposition } from './composition';
-import { endsInLatinToken, extendToken, hasOpenQuote, isApostrophe } from './latinToken';
+import { completesLatinToken, endsInLatinToken, extendToken } from './latinToken';
+import { isApostrophe, isClosingQuote } from './quotes';
 import { createRun, getTextAfter, rebaseRun, type Run } from './run';
-import { isLatinLetter } from './spacing';
+import { isLatinLetter, needsSpaceBefore } from './spacing';
 import {
   IDLE_STATE,
   type CompositionInput,
@@ -13,9 +14,6 @@ import {
 } from './state';
 
 const MAX_BUFFER_LENGTH = 64;
-
-/** Starts a number, mention, hashtag or aside, which Thai text sets off with a space. */
-const SPACED_SYMBOL_PATTERN = /^[\d๐-๙@#(฿$€£¥]$/;
 
 const NO_CHANGE: TextChange = { deletedText: '', insertedText: '', wordCount: 0 };
 
@@ -44,7 +42,7 @@ function tryCommitLatinToken(
   const { token, buffer } = getTokenAndBuffer(state);
   const typedText = (token?.typedText ?? '') + buffer;
   const isLatinToken =
-    (token !== null && endsInLatinToken(typedText)) ||
+    completesLatinToken(token, buffer) ||
     (!isApostrophe(nextCharacter) && endsInLatinToken(typedText + nextCharacter));
   if (isLatinToken) {
     commitLatinToken(context, token, buffer);
@@ -83,7 +81,7 @@ function typeSymbol(context: TypingContext, state: InputState, symbol: string): 
     field.commitText(symbol);
     return IDLE_STATE;
   }
-  const isContraction = isApostrophe(symbol) && !hasOpenQuote(field.getLeftText());
+  const isContraction = isApostrophe(symbol) && !isClosingQuote(field.getLeftText(), symbol);
   const trigger = isContraction ? 'contraction' : 'otherKey';
   const change =
     state.kind === 'idle'
@@ -94,18 +92,12 @@ function typeSymbol(context: TypingContext, state: InputState, symbol: string): 
   return { ...IDLE_STATE, token: extendToken(token, buffer, change, symbol) };
 }
 
-function needsSpaceBefore({ unspacedWordKind }: IdleState, character: string): boolean {
-  return isLatinLetter(character)
-    ? unspacedWordKind === 'english'
-    : unspacedWordKind === 'thai' && SPACED_SYMBOL_PATTERN.test(character);
-}
-
 export function typeCharacter(
   context: TypingContext,
   state: InputState,
   character: string,
 ): InputState {
-  if (state.kind === 'idle' && needsSpaceBefore(state, character)) {
+  if (needsSpaceBefore(state, context.field.getLeftText(), character)) {
     context.field.commitText(' ');
   }
   return isLatinLetter(character)

@@ -1,18 +1,29 @@
 import type { TextField } from '../document/textField';
-import { getSeparator, isLatinLetter } from './spacing';
+import { getSeparator, isLatinLetter, needsSpaceBefore } from './spacing';
+import type { InputState } from './state';
 import type { InputAction } from './types';
 
-/** Types without conversion. With `separatesScripts`, a letter after Thai text gets a space first. */
+function getEnglishSeparator(state: InputState, leftText: string, character: string): string {
+  if (needsSpaceBefore(state, leftText, character)) {
+    return ' ';
+  }
+  return isLatinLetter(character) ? getSeparator(leftText, 'english', false) : '';
+}
+
+/** Types without conversion. Only English mode inserts spaces; an address or password gets none. */
 export function applyLatinAction(
   field: TextField,
+  state: InputState,
   action: InputAction,
-  separatesScripts: boolean,
+  isEnglishMode: boolean,
 ): void {
   switch (action.kind) {
     case 'typeCharacter': {
-      const mayStartWord = separatesScripts && isLatinLetter(action.character);
-      const separator = mayStartWord ? getSeparator(field.getLeftText(), 'english', false) : '';
-      field.commitText(separator + action.character);
+      const { character } = action;
+      const separator = isEnglishMode
+        ? getEnglishSeparator(state, field.getLeftText(), character)
+        : '';
+      field.commitText(separator + character);
       break;
     }
     case 'pressSpace':

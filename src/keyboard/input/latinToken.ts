@@ -19,7 +19,6 @@ const LATIN_TOKEN_PATTERNS = {
 const PATTERN_LIST = Object.values(LATIN_TOKEN_PATTERNS);
 const TOKEN_END_PATTERN = /[!-~’]/;
 const TOKEN_JOINER_PATTERN = /^[\d.:/+-]$/;
-const OPEN_QUOTE_PATTERN = /(^|[^A-Za-z\u0E01-\u0E4E])['‘][^'’]*$/;
 
 export function endsInLatinToken(text: string): boolean {
   if (!TOKEN_END_PATTERN.test(text.slice(-1))) {
@@ -29,13 +28,9 @@ export function endsInLatinToken(text: string): boolean {
   return PATTERN_LIST.some((pattern) => pattern.test(lastWord));
 }
 
-export function isApostrophe(character: string): boolean {
-  return character === "'" || character === '’';
-}
-
-/** An apostrophe typed after this text closes a quotation, and starts no contraction. */
-export function hasOpenQuote(text: string): boolean {
-  return OPEN_QUOTE_PATTERN.test(text);
+/** True when `buffer` shows that `token` is Latin text, as `com` does after `google.`. */
+export function completesLatinToken(token: Token | null, buffer: string): boolean {
+  return token !== null && endsInLatinToken(token.typedText + buffer);
 }
 
 /** Adds a committed `buffer` and the `character` after it. Null when that ends the token. */

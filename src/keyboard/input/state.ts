@@ -44,7 +44,7 @@ export type IdleState = Readonly<{
   token: Token | null;
   undo: UndoRecord | null;
   /** The kind of a word that the user finished without a space being inserted after it. */
-  unspacedWordKind: 'thai' | 'english' | null;
+  unspacedWordKind: 'thai' | 'latin' | null;
 }>;
 
 export type InputState =

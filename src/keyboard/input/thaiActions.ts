@@ -1,5 +1,5 @@
 import type { Candidate } from '../../engine/types';
-import { commitSelection, getRawSegments } from './commit';
+import { commitRawText, commitSelection } from './commit';
 import { decodeComposition } from './composition';
 import { pressBackspace, pressReturn, pressSpace, typeCharacter } from './keyActions';
 import {
@@ -84,7 +84,7 @@ function applyCandidateAction(
 ): InputState {
   switch (action.kind) {
     case 'selectRawText':
-      return commitSelection(context, state.composition, getRawSegments(state.composition));
+      return commitRawText(context, state.composition);
     case 'selectCandidate':
       return selectCandidate(context, state, state.composition.candidates[action.index]);
     case 'selectGridCandidate':
