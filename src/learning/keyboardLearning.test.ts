@@ -92,6 +92,14 @@ test('Clear all also removes words that the app has never seen', () => {
   expect(startKeyboard(false).getWords()).toEqual([]);
 });
 
+test('Clear all after a backwards clock removes words that the app has never seen', () => {
+  savePick(startKeyboard(false), 'ข้าว');
+  device.clock.advanceTime(-60_000);
+  clearLearnedWords(device.groupFiles, device.clock.getTimeMs());
+
+  expect(startKeyboard(false).getWords()).toEqual([]);
+});
+
 test('a pick after Clear all survives a backwards clock', () => {
   clearLearnedWords(device.groupFiles, device.clock.getTimeMs());
   device.clock.advanceTime(-60_000);
@@ -121,6 +129,18 @@ test('words that could not be read at one appearance are intact at the next', ()
   learning.reload(false);
 
   expect(learning.getWords()).toEqual([word]);
+});
+
+test('an applied Clear all never becomes pending again after a failed read of the app group', () => {
+  clearLearnedWords(device.groupFiles, device.clock.getTimeMs());
+  savePick(startKeyboard(), 'ข้าว');
+  device.groupFiles.store.setState({ failsReads: true });
+  savePick(startKeyboard(), 'เขา');
+  device.groupFiles.store.setState({ failsReads: false });
+  overwriteFile(device.privateFiles, FILE_NAME, 'damaged');
+  startKeyboard().save();
+
+  expect(device.privateFiles.readFile(FILE_NAME)).toBe('damaged');
 });
 
 describe.each(BAD_FILE_CONTENTS)('a file that is %s', (_description, contents) => {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { hasReadFailed, readRecord, writeRecord, type RecordFile } from '../storage/records';
 import type { Clock, KeyboardFiles } from '../storage/services';
-import { applyDeletions, NO_DELETIONS, readDeletions } from './deletions';
+import { applyDeletions, readDeletions } from './deletions';
 import { addPicks, LEARNED_WORDS_FILE, type LearnedWord, type WordPick } from './learnedWords';
 
 /** The keyboard's in-memory learned words. Only `reload` and `save` perform I/O. */
@@ -59,7 +59,8 @@ export function createKeyboardLearning(
   const { privateFiles, groupFiles, clock } = services;
   let words: readonly LearnedWord[] = [];
   let loadedRevision: string | null = null;
-  let deletions = NO_DELETIONS;
+  /** The latest known Clear all. It never decreases, even while the deletions cannot be read. */
+  let clearedAt = 0;
   let hasFullAccess = false;
   let isReadOnly = true;
   let isUnsaved = false;
@@ -77,7 +78,8 @@ export function createKeyboardLearning(
 
   function reload(currentFullAccess: boolean): void {
     hasFullAccess = currentFullAccess;
-    deletions = readDeletions(groupFiles);
+    const deletions = readDeletions(groupFiles);
+    const nowMs = clock.getTimeMs();
     const storedMetadata = readRecord(privateFiles, LEARNED_METADATA_FILE);
     const metadata = storedMetadata.value ?? INITIAL_METADATA;
     let loadedWords = words;
@@ -90,13 +92,18 @@ export function createKeyboardLearning(
       !hasReadFailed(storedMetadata) && deletions.clearedAt > metadata.clearedAt;
     isReadOnly &&= !isClearPending;
     isUnsaved ||= isClearPending || (hasFullAccess && !metadata.isMirrored);
-    setWords(applyDeletions(loadedWords, deletions), loadedWords);
+    clearedAt = Math.max(deletions.clearedAt, metadata.clearedAt);
+    // A word dated in the future was picked before the clock moved back; `clearedAt` can miss it.
+    const remainingWords = isClearPending
+      ? loadedWords.filter(({ lastUsedAt }) => lastUsedAt <= nowMs)
+      : loadedWords;
+    setWords(applyDeletions(remainingWords, deletions), loadedWords);
   }
 
   function recordPicks(picks: readonly WordPick[]): () => void {
     const previousWords = words;
     // After the clock has moved backwards, an earlier Clear all must not remove a new pick.
-    const lastUsedAt = Math.max(clock.getTimeMs(), deletions.clearedAt + 1);
+    const lastUsedAt = Math.max(clock.getTimeMs(), clearedAt + 1);
     if (picks.length > 0) {
       setWords(addPicks(words, picks, lastUsedAt, createId));
     }
@@ -112,7 +119,7 @@ export function createKeyboardLearning(
       return;
     }
     const isMirrored = hasFullAccess && writeRecord(groupFiles, LEARNED_WORDS_FILE, words);
-    const metadata = { revision: createId(), clearedAt: deletions.clearedAt, isMirrored };
+    const metadata = { revision: createId(), clearedAt, isMirrored };
     if (writeRecord(privateFiles, LEARNED_METADATA_FILE, metadata)) {
       loadedRevision = metadata.revision;
       isUnsaved = false;
