@@ -29,7 +29,6 @@ const WORD_LISTS: readonly WordList[] = [
   { tablePath: 'authored/places.tsv', kind: 'name', wordClass: FixedClass.placeName },
   { tablePath: 'authored/brands.tsv', kind: 'brand', wordClass: FixedClass.brand },
   { tablePath: 'authored/given-names.tsv', kind: 'name', wordClass: FixedClass.personName },
-  { tablePath: 'authored/titles.tsv', kind: 'name', wordClass: FixedClass.rareWord },
   { tablePath: 'generated/districts.tsv', kind: 'name', wordClass: FixedClass.placeName },
   { tablePath: 'generated/loanwords.tsv', kind: 'word', wordClass: FixedClass.rareWord },
 ];

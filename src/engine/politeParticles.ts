@@ -12,7 +12,7 @@ const INDEFINITE_WORDS = new Set(['ก็', 'ก็ได้', 'เลย']);
 /** Before a question word, so does a negation: ไม่ได้ไปไหน is "went nowhere". */
 const NEGATION_PREFIX = 'ไม่';
 
-const STATEMENT_PARTICLE_IN_QUESTION_COST = 160;
+const STATEMENT_PARTICLE_IN_QUESTION_COST = 260;
 /** Lower, because คะ also follows นะ, สิ and names. */
 const QUESTION_PARTICLE_IN_STATEMENT_COST = 60;
 
