@@ -39,3 +39,20 @@ export function applyDeletions(
   );
   return keptWords.length === words.length ? words : keptWords;
 }
+
+/**
+ * A word used later than `nowMs` was picked before the clock moved backwards, so the timestamp of
+ * its deletion can be too early. Adds a tombstone that covers each such word.
+ */
+export function adjustForClockRollback(
+  { clearedAt, tombstones }: Deletions,
+  words: readonly LearnedWord[],
+  isClearPending: boolean,
+  nowMs: number,
+): Deletions {
+  const deletedIds = new Set(tombstones.map(({ id }) => id));
+  const addedTombstones = words
+    .filter((word) => word.lastUsedAt > nowMs && (isClearPending || deletedIds.has(word.id)))
+    .map(({ id, lastUsedAt }) => ({ id, deletedAt: lastUsedAt }));
+  return { clearedAt, tombstones: [...tombstones, ...addedTombstones] };
+}

@@ -100,6 +100,16 @@ test('Clear all after a backwards clock removes words that the app has never see
   expect(startKeyboard(false).getWords()).toEqual([]);
 });
 
+test('a deletion after a backwards clock covers a pick that the app has never seen', () => {
+  const mirroredWord = savePick(startKeyboard(), 'ข้าว');
+  device.clock.advanceTime(60_000);
+  savePick(startKeyboard(false), 'ข้าว');
+  device.clock.advanceTime(-60_000);
+  deleteLearnedWord(device.groupFiles, mirroredWord, device.clock.getTimeMs());
+
+  expect(startKeyboard(false).getWords()).toEqual([]);
+});
+
 test('a pick after Clear all survives a backwards clock', () => {
   clearLearnedWords(device.groupFiles, device.clock.getTimeMs());
   device.clock.advanceTime(-60_000);

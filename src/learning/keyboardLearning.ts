@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { hasReadFailed, readRecord, writeRecord, type RecordFile } from '../storage/records';
 import type { Clock, KeyboardFiles } from '../storage/services';
-import { applyDeletions, readDeletions } from './deletions';
+import { adjustForClockRollback, applyDeletions, readDeletions } from './deletions';
 import { addPicks, LEARNED_WORDS_FILE, type LearnedWord, type WordPick } from './learnedWords';
 
 /** The keyboard's in-memory learned words. Only `reload` and `save` perform I/O. */
@@ -79,7 +79,6 @@ export function createKeyboardLearning(
   function reload(currentFullAccess: boolean): void {
     hasFullAccess = currentFullAccess;
     const deletions = readDeletions(groupFiles);
-    const nowMs = clock.getTimeMs();
     const storedMetadata = readRecord(privateFiles, LEARNED_METADATA_FILE);
     const metadata = storedMetadata.value ?? INITIAL_METADATA;
     let loadedWords = words;
@@ -93,11 +92,13 @@ export function createKeyboardLearning(
     isReadOnly &&= !isClearPending;
     isUnsaved ||= isClearPending || (hasFullAccess && !metadata.isMirrored);
     clearedAt = Math.max(deletions.clearedAt, metadata.clearedAt);
-    // A word dated in the future was picked before the clock moved back; `clearedAt` can miss it.
-    const remainingWords = isClearPending
-      ? loadedWords.filter(({ lastUsedAt }) => lastUsedAt <= nowMs)
-      : loadedWords;
-    setWords(applyDeletions(remainingWords, deletions), loadedWords);
+    const adjusted = adjustForClockRollback(
+      deletions,
+      loadedWords,
+      isClearPending,
+      clock.getTimeMs(),
+    );
+    setWords(applyDeletions(loadedWords, adjusted), loadedWords);
   }
 
   function recordPicks(picks: readonly WordPick[]): () => void {
