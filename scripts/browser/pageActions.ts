@@ -1,6 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 
-import { getCenter, Touchscreen } from '../screenshots/keyboardActions';
+import { getCenter, Touchscreen } from './touchscreen';
 
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_STEP_WIDTH = 16;

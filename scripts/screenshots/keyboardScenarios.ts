@@ -4,14 +4,8 @@ import type { SimulatedDevice } from '../../dev/device/simulatedDevice';
 import { seedPlan } from '../../dev/fakes/seedDevice';
 import { DAILY_WORD_LIMIT } from '../../src/plan/usage';
 import { DEFAULT_SETTINGS, KEY_COLOURS, writeSettings } from '../../src/settings/settings';
-import {
-  getCenter,
-  getKey,
-  openGrid,
-  openSegmentEditor,
-  Touchscreen,
-  typeOnKeyboard,
-} from './keyboardActions';
+import { getKey, openGrid, openSegmentEditor, typeOnKeyboard } from '../browser/keyboardActions';
+import { getCenter, Touchscreen } from '../browser/touchscreen';
 import type { Scenario } from './scenario';
 
 type Step = (page: Page) => Promise<void>;

@@ -4,8 +4,8 @@ import { seedPlan } from '../../dev/fakes/seedDevice';
 import { ENGLISH_STRINGS } from '../../src/i18n/appEnglish';
 import { THAI_STRINGS } from '../../src/i18n/appThai';
 import type { PageOptions } from '../browser/appPage';
+import { typeOnKeyboard } from '../browser/keyboardActions';
 import { openTab, tapButton } from '../browser/pageActions';
-import { typeOnKeyboard } from './keyboardActions';
 import type { Scenario } from './scenario';
 
 function prepareDevice(device: SimulatedDevice): void {

@@ -1,6 +1,6 @@
 import type { PageOptions } from '../browser/appPage';
+import { typeOnKeyboard } from '../browser/keyboardActions';
 import { tapButton } from '../browser/pageActions';
-import { typeOnKeyboard } from './keyboardActions';
 import type { Scenario } from './scenario';
 
 const SETUP_STATES = {

@@ -2,12 +2,8 @@ import type { Page } from 'playwright-core';
 
 import { seedSampleWords } from '../../dev/device/sampleWords';
 import { seedPlan } from '../../dev/fakes/seedDevice';
+import { getCandidate, getFieldText, typeOnKeyboard } from '../../scripts/browser/keyboardActions';
 import { findVisibleText, openTab, swipeLeft, tapButton } from '../../scripts/browser/pageActions';
-import {
-  getCandidate,
-  getFieldText,
-  typeOnKeyboard,
-} from '../../scripts/screenshots/keyboardActions';
 import { getKeyboardPalette } from '../../src/theme/keyboardPalettes';
 import { setUpBrowser } from './support/browser';
 

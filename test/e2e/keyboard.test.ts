@@ -2,14 +2,13 @@ import type { Page } from 'playwright-core';
 
 import {
   getCandidate,
-  getCenter,
   getFieldText,
   getKey,
   openGrid,
   openSegmentEditor,
-  Touchscreen,
   typeOnKeyboard,
-} from '../../scripts/screenshots/keyboardActions';
+} from '../../scripts/browser/keyboardActions';
+import { getCenter, Touchscreen } from '../../scripts/browser/touchscreen';
 import { setUpBrowser } from './support/browser';
 
 const openApp = setUpBrowser();

@@ -1,6 +1,6 @@
-import type { CDPSession, Locator, Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
-import type { Point } from '../../src/keyboard/touch/gestures';
+import { getCenter, Touchscreen } from './touchscreen';
 
 /** Accessibility labels, in English or Thai, of the keys that are not named by their character. */
 const KEY_LABELS: Readonly<Record<string, RegExp | undefined>> = {
@@ -35,29 +35,6 @@ export async function typeOnKeyboard(page: Page, text: string): Promise<void> {
     // `Locator.tap` would wait two frames before each key.
     const { x, y } = await getCenter(getKey(page, KEY_LABELS[character] ?? character));
     await page.touchscreen.tap(x, y);
-  }
-}
-
-export async function getCenter(locator: Locator): Promise<Point> {
-  const box = await locator.boundingBox();
-  if (box === null) {
-    throw new Error(`locator is not visible: ${locator}`);
-  }
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
-
-/** Touches that stay down, which Playwright's own `tap` cannot do. */
-export class Touchscreen {
-  private constructor(private readonly session: CDPSession) {}
-
-  static async connect(page: Page): Promise<Touchscreen> {
-    return new Touchscreen(await page.context().newCDPSession(page));
-  }
-
-  /** `points` lists every finger that is down afterwards, in the order in which they landed. */
-  async sendTouches(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]): Promise<void> {
-    const touchPoints = points.map((point, id) => ({ ...point, id }));
-    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 }
 
