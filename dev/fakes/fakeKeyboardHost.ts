@@ -26,9 +26,9 @@ export function createFakeKeyboardHost(options: FakeKeyboardHostOptions): Keyboa
     return device.system.getState().hasFullAccess;
   }
 
-  function requireFullAccess<Parameters extends unknown[], Result>(
-    operation: (...parameters: Parameters) => Result,
-  ): (...parameters: Parameters) => Result {
+  function requireFullAccess<Arguments extends unknown[], Result>(
+    operation: (...parameters: Arguments) => Result,
+  ): (...parameters: Arguments) => Result {
     return (...parameters) => {
       if (!hasFullAccess()) {
         throw new Error(`${operation.name} is not permitted: hasFullAccess is false`);

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { InputTraits, TextDocumentProxy } from '../../src/keyboard/host';
 import { DEFAULT_TRAITS } from '../../src/keyboard/input/fieldTraits';
+import { createEmitter } from './emitter';
 import type { StartTimer } from './fakeTimers';
 import { DEFAULT_FIELD_BEHAVIOUR, truncateContext, type FieldBehaviour } from './fieldBehaviour';
 import { createFieldEdits } from './fieldEdits';
@@ -32,12 +33,8 @@ export function createFakeTextField(
 ): FakeTextField {
   const behaviour = { ...DEFAULT_FIELD_BEHAVIOUR, ...behaviourOverrides };
   const store = createStore<FieldState>(() => EMPTY_FIELD_STATE);
-  const listeners = new Set<() => void>();
+  const textChanges = createEmitter();
   let staleState = store.getState();
-
-  function notifyListeners(): void {
-    listeners.forEach((listener) => listener());
-  }
 
   function refreshContext(): void {
     staleState = store.getState();
@@ -48,14 +45,14 @@ export function createFakeTextField(
       startTimer(HOST_LATENCY_MS, refreshContext);
     }
     if (behaviour.reportsOwnEdits) {
-      startTimer(HOST_LATENCY_MS, notifyListeners);
+      startTimer(HOST_LATENCY_MS, textChanges.emit);
     }
   }
 
   function applyHostEdit(change: Partial<FieldState>): void {
     store.setState(change);
     refreshContext();
-    notifyListeners();
+    textChanges.emit();
   }
 
   function getReportedState(): FieldState {
@@ -91,9 +88,6 @@ export function createFakeTextField(
         traits: { ...DEFAULT_TRAITS, ...traits },
         documentNumber: store.getState().documentNumber + 1,
       }),
-    subscribeToTextChanges: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToTextChanges: textChanges.subscribe,
   };
 }

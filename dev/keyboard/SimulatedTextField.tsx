@@ -9,7 +9,7 @@ import { getFieldText } from '../fakes/fieldState';
 import { useSimulatedKeyboard } from './simulatedKeyboardContext';
 
 /** A character with its combining marks. */
-const GRAPHEMES = /[^][\u0E31\u0E33-\u0E3A\u0E47-\u0E4E]*/gu;
+const GRAPHEME_PATTERN = /[^][\u0E31\u0E33-\u0E3A\u0E47-\u0E4E]*/gu;
 const DEFAULT_FONT_SIZE = 17;
 
 type TextRunProps = Readonly<{ text: string; startOffset: number; isSecure: boolean }>;
@@ -17,7 +17,7 @@ type TextRunProps = Readonly<{ text: string; startOffset: number; isSecure: bool
 /** Part of the field's text. A tap puts the caret after the character under the finger. */
 function TextRun({ text, startOffset, isSecure }: TextRunProps): ReactElement[] {
   const { field, setFieldFocused } = useSimulatedKeyboard();
-  return [...text.matchAll(GRAPHEMES)].map(({ 0: grapheme, index }) => (
+  return [...text.matchAll(GRAPHEME_PATTERN)].map(({ 0: grapheme, index }) => (
     <Text
       key={index}
       onPress={() => {

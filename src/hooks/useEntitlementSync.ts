@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { syncEntitlement } from '../billing/purchaseFlow';
 import { useStores } from './useStores';
 
-/** Keeps the entitlement in step with the store, from launch onwards and on every screen. */
+/** Synchronizes the entitlement with the store, from launch onwards and on every screen. */
 export function useEntitlementSync(): void {
   const { services, plan, purchase } = useStores();
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedPlan } from '../../dev/fakes/seedDevice';
-import { openKeyboard } from '../../test/support/openKeyboard';
+import { openTouchKeyboard } from '../../test/support/touchFixture';
 import { DEFAULT_SETTINGS, writeSettings } from '../settings/settings';
 import { getKeyboardPalette } from '../theme/keyboardPalettes';
 import { STANDARD_PHONE_ENVIRONMENT } from './events';
@@ -9,7 +9,7 @@ import type { KeyboardViewModel, ViewUpdate } from './view/viewModel';
 /** `updates` collects what is rendered after the first appearance. */
 function openRecordedKeyboard() {
   const updates: ViewUpdate[] = [];
-  const keyboard = openKeyboard({ onRender: (update) => updates.push(update) });
+  const keyboard = openTouchKeyboard({ onRender: (update) => updates.push(update) });
   updates.length = 0;
   return { ...keyboard, updates };
 }
@@ -68,17 +68,17 @@ describe('view updates', () => {
 
 describe('layout', () => {
   test('a floating tablet keyboard has the phone keys, all inside its width', () => {
-    const floating = openKeyboard({ environment: { idiom: 'tablet', width: 320 } }).driver;
+    const floating = openTouchKeyboard({ environment: { idiom: 'tablet', width: 320 } }).driver;
     const { keyFrames } = floating.getViewModel().geometry;
 
     expect(getKeyNames(floating.getViewModel())).toEqual(
-      getKeyNames(openKeyboard().driver.getViewModel()),
+      getKeyNames(openTouchKeyboard().driver.getViewModel()),
     );
     expect(keyFrames.filter(({ x, width }) => x < 0 || x + width > 320)).toEqual([]);
   });
 
   test('rotation keeps the composition', () => {
-    const { driver } = openKeyboard();
+    const { driver } = openTouchKeyboard();
     const environment = {
       ...STANDARD_PHONE_ENVIRONMENT,
       width: 724,
@@ -93,14 +93,14 @@ describe('layout', () => {
   });
 
   test('a phone omits the globe key when the system provides one', () => {
-    const { driver } = openKeyboard({ environment: { needsGlobeKey: false } });
+    const { driver } = openTouchKeyboard({ environment: { needsGlobeKey: false } });
 
     expect(driver.getViewModel().geometry.globe).toBeUndefined();
   });
 
   test('a docked tablet keyboard always has the globe key', () => {
     const environment = { idiom: 'tablet', width: 820, needsGlobeKey: false } as const;
-    const { geometry, keys } = openKeyboard({ environment }).driver.getViewModel();
+    const { geometry, keys } = openTouchKeyboard({ environment }).driver.getViewModel();
 
     expect(keys[geometry.globe!.keyIndex].icon).toBe('globe');
   });
@@ -109,7 +109,7 @@ describe('layout', () => {
     const heights = new Set<number>();
     const device = createFakeDevice();
     seedPlan(device, { kind: 'free', wordsUsed: 19 });
-    const { driver } = openKeyboard({
+    const { driver } = openTouchKeyboard({
       device,
       onRender: ({ geometry }) => geometry && heights.add(geometry.height),
     });
@@ -123,7 +123,7 @@ describe('layout', () => {
   });
 
   test('an email field has @ and a full stop instead of the EN key', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
 
     field.focusNewField({ keyboardType: 'emailAddress' });
 
@@ -142,7 +142,7 @@ describe('layout', () => {
     ['search', 'th', { label: 'ค้นหา', styleName: 'highlightedKey' }],
     ['unknownType', 'en', { label: 'return', styleName: 'modifierKey' }],
   ])('the %s Return key is labelled in %s', (returnKeyType, languageTag, expected) => {
-    const { driver, field } = openKeyboard({ environment: { languageTag } });
+    const { driver, field } = openTouchKeyboard({ environment: { languageTag } });
 
     field.focusNewField({ returnKeyType });
 
@@ -154,14 +154,14 @@ describe('haptics', () => {
   test('each key press plays one', () => {
     const onHaptic = jest.fn();
 
-    openKeyboard({ onHaptic }).driver.typeText('ab\b');
+    openTouchKeyboard({ onHaptic }).driver.typeText('ab\b');
 
     expect(onHaptic).toHaveBeenCalledTimes(3);
   });
 
   test('none plays after the setting is turned off', () => {
     const onHaptic = jest.fn();
-    const { driver, device, reopenKeyboard } = openKeyboard({ onHaptic });
+    const { driver, device, reopenKeyboard } = openTouchKeyboard({ onHaptic });
     writeSettings(device.groupFiles, { ...DEFAULT_SETTINGS, haptics: false });
 
     reopenKeyboard();
@@ -172,7 +172,7 @@ describe('haptics', () => {
 });
 
 test('a new theme and colour apply at the next appearance', () => {
-  const { driver, device, reopenKeyboard } = openKeyboard();
+  const { driver, device, reopenKeyboard } = openTouchKeyboard();
   writeSettings(device.groupFiles, { ...DEFAULT_SETTINGS, theme: 'dark', keyColour: 'teal' });
 
   reopenKeyboard();
@@ -183,7 +183,7 @@ test('a new theme and colour apply at the next appearance', () => {
 });
 
 test('the EN key removes the hint about typing Thai', () => {
-  const { driver } = openKeyboard();
+  const { driver } = openTouchKeyboard();
 
   driver.tapKey('English typing');
 
@@ -191,7 +191,7 @@ test('the EN key removes the hint about typing Thai', () => {
 });
 
 test('VoiceOver types a key by activating it', () => {
-  const { driver, field } = openKeyboard();
+  const { driver, field } = openTouchKeyboard();
 
   driver.sendEvent({
     kind: 'activateKey',

@@ -14,21 +14,21 @@ beforeEach(() => {
   device = createFakeDevice();
 });
 
-function openKeyboard(hasFullAccess = true) {
+function loadKeyboardPlan(hasFullAccess = true) {
   const plan = createKeyboardPlan(device);
   plan.reload(hasFullAccess);
   return plan;
 }
 
-function openKeyboardAfter(dayCount: number) {
+function loadKeyboardPlanAfter(dayCount: number) {
   device.clock.advanceTime(dayCount * DAY_MS);
-  return openKeyboard();
+  return loadKeyboardPlan();
 }
 
 test('the trial starts when the keyboard first runs with full access', () => {
   const endsAt = device.clock.getTimeMs() + 7 * DAY_MS;
 
-  expect(openKeyboard().getStatus()).toEqual({ kind: 'trial', daysLeft: 7, endsAt });
+  expect(loadKeyboardPlan().getStatus()).toEqual({ kind: 'trial', daysLeft: 7, endsAt });
 });
 
 test('the app does not start the trial', () => {
@@ -36,24 +36,24 @@ test('the app does not start the trial', () => {
 });
 
 test('the trial does not start without full access', () => {
-  expect(openKeyboard(false).getStatus()).toEqual(NOT_STARTED_STATUS);
+  expect(loadKeyboardPlan(false).getStatus()).toEqual(NOT_STARTED_STATUS);
 });
 
 test('the trial does not start while the keychain is unavailable', () => {
   device.keychain.store.setState({ isAvailable: false });
 
-  expect(openKeyboard().getStatus()).toEqual(NOT_STARTED_STATUS);
+  expect(loadKeyboardPlan().getStatus()).toEqual(NOT_STARTED_STATUS);
 });
 
 test('a started trial continues while the keychain is unavailable', () => {
-  openKeyboard();
+  loadKeyboardPlan();
   device.keychain.store.setState({ isAvailable: false });
 
-  expect(openKeyboardAfter(2).getStatus()).toMatchObject({ kind: 'trial', daysLeft: 5 });
+  expect(loadKeyboardPlanAfter(2).getStatus()).toMatchObject({ kind: 'trial', daysLeft: 5 });
 });
 
 test('a running trial is the free plan while full access is off', () => {
-  openKeyboard();
+  loadKeyboardPlan();
 
   expect(loadPlanStatus(device, false)).toMatchObject({
     kind: 'free',
@@ -62,16 +62,16 @@ test('a running trial is the free plan while full access is off', () => {
 });
 
 test('days left round up', () => {
-  openKeyboard();
+  loadKeyboardPlan();
   device.clock.advanceTime(7 * DAY_MS - 1);
 
   expect(loadPlanStatus(device, true)).toMatchObject({ kind: 'trial', daysLeft: 1 });
 });
 
 test('the trial ends after exactly 7 × 24 hours', () => {
-  openKeyboard();
+  loadKeyboardPlan();
 
-  expect(openKeyboardAfter(7).getStatus()).toEqual(ENDED_STATUS);
+  expect(loadKeyboardPlanAfter(7).getStatus()).toEqual(ENDED_STATUS);
 });
 
 test('the status next changes when a trial day ends', () => {
@@ -82,55 +82,55 @@ test('the status next changes when a trial day ends', () => {
 });
 
 test('reinstalling does not restart the trial', () => {
-  openKeyboard();
+  loadKeyboardPlan();
   device.groupFiles.store.setState({ files: {} });
 
-  expect(openKeyboardAfter(8).getStatus()).toEqual(ENDED_STATUS);
+  expect(loadKeyboardPlanAfter(8).getStatus()).toEqual(ENDED_STATUS);
 });
 
 test.each(BAD_FILE_CONTENTS)(
   'a trial.json that is %s does not restart it',
   (_description, contents) => {
-    openKeyboard();
+    loadKeyboardPlan();
     overwriteFile(device.groupFiles, 'trial.json', contents);
 
-    expect(openKeyboardAfter(3).getStatus()).toMatchObject({ kind: 'trial', daysLeft: 4 });
+    expect(loadKeyboardPlanAfter(3).getStatus()).toMatchObject({ kind: 'trial', daysLeft: 4 });
   },
 );
 
 describe('a backwards clock', () => {
   beforeEach(() => {
-    openKeyboard();
+    loadKeyboardPlan();
   });
 
   test('returns no elapsed days', () => {
-    openKeyboardAfter(6);
+    loadKeyboardPlanAfter(6);
 
-    expect(openKeyboardAfter(-30).getStatus()).toMatchObject({ kind: 'trial', daysLeft: 1 });
+    expect(loadKeyboardPlanAfter(-30).getStatus()).toMatchObject({ kind: 'trial', daysLeft: 1 });
   });
 
   test('does not pause the countdown', () => {
-    openKeyboardAfter(6);
-    openKeyboardAfter(-30);
+    loadKeyboardPlanAfter(6);
+    loadKeyboardPlanAfter(-30);
 
-    expect(openKeyboardAfter(1).getStatus()).toEqual(ENDED_STATUS);
+    expect(loadKeyboardPlanAfter(1).getStatus()).toEqual(ENDED_STATUS);
   });
 
   test('does not restart a trial that the keyboard saw end', () => {
-    openKeyboardAfter(8);
+    loadKeyboardPlanAfter(8);
 
-    expect(openKeyboardAfter(-7).getStatus()).toEqual(ENDED_STATUS);
+    expect(loadKeyboardPlanAfter(-7).getStatus()).toEqual(ENDED_STATUS);
   });
 
   test('does not restart a trial that only the app saw end', () => {
     device.clock.advanceTime(8 * DAY_MS);
     loadPlanStatus(device, true);
 
-    expect(openKeyboardAfter(-7).getStatus()).toEqual(ENDED_STATUS);
+    expect(loadKeyboardPlanAfter(-7).getStatus()).toEqual(ENDED_STATUS);
   });
 
   test('does not restart a trial that ended while the keyboard was open', () => {
-    const plan = openKeyboard();
+    const plan = loadKeyboardPlan();
     device.clock.advanceTime(8 * DAY_MS);
     plan.updateTrial();
     device.clock.advanceTime(-7 * DAY_MS);

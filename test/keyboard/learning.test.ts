@@ -74,8 +74,8 @@ test('Space is not a pick', () => {
 });
 
 test.each([
-  ['candidate 1 teaches only its words', 'kinkhao', 'กินข้าว', ['กิน', 'ข้าว']],
-  ['a correction also teaches the phrase', 'kinkhao', 'กินเขา', ['กิน', 'เขา', 'กินเขา']],
+  ['candidate 1 is learned only as its words', 'kinkhao', 'กินข้าว', ['กิน', 'ข้าว']],
+  ['a correction is also learned as a phrase', 'kinkhao', 'กินเขา', ['กิน', 'เขา', 'กินเขา']],
   ['words that Space committed earlier are not learned', 'kin khao', 'ข้าว', ['ข้าว']],
   ['an English guess is not learned', 'recieve', 'receive', []],
 ])('%s', (_title, keys, text, expectedTexts) => {

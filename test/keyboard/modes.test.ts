@@ -26,7 +26,7 @@ describe.each([
     });
   });
 
-  test('teaches nothing', () => {
+  test('adds no learned word', () => {
     const keyboard = openKeyboard();
     keyboard.field.focusNewField(traits);
     keyboard.typeText('khao');

@@ -40,6 +40,12 @@ describe('with one free word left', () => {
     keyboard.typeText('paikinkhao ');
 
     expect(keyboard.field.getText()).toBe('ไป kinkhao ');
+  });
+
+  test('committing it shows the banner', () => {
+    const keyboard = openFreeKeyboard(19);
+    keyboard.typeText('kin ');
+
     expect(keyboard.getSnapshot().banner).toBe('limitReached');
   });
 

@@ -118,9 +118,13 @@ export function createTextField(host: KeyboardHost, onDrain: () => void): TextFi
     );
   }
 
+  function unmarkText(): void {
+    commitText(markedText);
+  }
+
   function reset(): void {
     queue.clear();
-    commitText(markedText);
+    unmarkText();
     monitor.reset();
     setLeftText(readContext(proxy));
   }
@@ -134,7 +138,7 @@ export function createTextField(host: KeyboardHost, onDrain: () => void): TextFi
     canReplace: (text) => monitor.isTrusted() && readContext(proxy).endsWith(text),
     deleteVerified,
     moveCaret,
-    unmarkText: () => commitText(markedText),
+    unmarkText,
     wasChangedByHost,
     reset,
     hasQueuedEdits: queue.isWaiting,

@@ -1,5 +1,5 @@
 /** One-shot callbacks under numeric ids, so that Swift retains no script object. */
-export type CallbackRegistry<Value> = Readonly<{
+type CallbackRegistry<Value> = Readonly<{
   /** Returns the callback's id. */
   addCallback(callback: (value: Value) => void): number;
   removeCallback(id: number): void;

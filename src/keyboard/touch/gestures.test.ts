@@ -1,5 +1,5 @@
 import type { TouchDriver } from '../../../dev/keyboard/touchDriver';
-import { openKeyboard } from '../../../test/support/openKeyboard';
+import { openTouchKeyboard } from '../../../test/support/touchFixture';
 
 /** `toLabel` is looked up after the press, which may change the page. */
 function slideBetweenKeys(driver: TouchDriver, fromLabel: string, toLabel: string) {
@@ -20,7 +20,7 @@ function dragOnSpace(driver: TouchDriver, ...offsetsX: number[]) {
 
 describe('sliding', () => {
   test('types the key on which the finger lifts', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
 
     slideBetweenKeys(driver, 'j', 'k');
 
@@ -28,7 +28,7 @@ describe('sliding', () => {
   });
 
   test('a finger that rolls just over the edge keeps its key', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
     const { x, y } = driver.getKeyCenter('j');
 
     driver.sendTouch('touchStart', { x: x + 17, y });
@@ -38,7 +38,7 @@ describe('sliding', () => {
   });
 
   test('on to Return does not press it', () => {
-    const { driver, field, timers } = openKeyboard();
+    const { driver, field, timers } = openTouchKeyboard();
 
     slideBetweenKeys(driver, 'm', 'return');
     timers.advanceTime(100);
@@ -47,7 +47,7 @@ describe('sliding', () => {
   });
 
   test('from Shift types one capital', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
 
     slideBetweenKeys(driver, 'Shift', 'K');
     driver.tapKey('a');
@@ -56,7 +56,7 @@ describe('sliding', () => {
   });
 
   test('from 123 types one digit and returns to the letters', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
 
     slideBetweenKeys(driver, 'Numbers', '5');
     driver.tapKey('a');
@@ -67,7 +67,7 @@ describe('sliding', () => {
 
 describe('Backspace', () => {
   test('deletes as soon as it is touched', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
     field.setText('abc');
 
     driver.sendTouch('touchStart', driver.getKeyCenter('Delete'));
@@ -76,7 +76,7 @@ describe('Backspace', () => {
   });
 
   test('repeats until it is released', () => {
-    const { driver, field, timers } = openKeyboard();
+    const { driver, field, timers } = openTouchKeyboard();
     const point = driver.getKeyCenter('Delete');
     field.setText('abcdef');
 
@@ -89,7 +89,7 @@ describe('Backspace', () => {
   });
 
   test('updates the bar on each repeat', () => {
-    const { driver, timers } = openKeyboard();
+    const { driver, timers } = openTouchKeyboard();
     driver.typeText('khao');
 
     driver.sendTouch('touchStart', driver.getKeyCenter('Delete'));
@@ -101,7 +101,7 @@ describe('Backspace', () => {
 
 describe('dragging on Space', () => {
   test('moves the caret and types nothing', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
     field.setText('abcdef');
 
     dragOnSpace(driver, -45);
@@ -110,7 +110,7 @@ describe('dragging on Space', () => {
   });
 
   test('moves the caret back when the finger returns', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
     field.setText('abcdef');
 
     dragOnSpace(driver, -45, -22);
@@ -119,7 +119,7 @@ describe('dragging on Space', () => {
   });
 
   test('by a short distance still types a space', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
     field.setText('abc');
 
     dragOnSpace(driver, 20);
@@ -128,7 +128,7 @@ describe('dragging on Space', () => {
   });
 
   test('fades the key labels', () => {
-    const { driver } = openKeyboard();
+    const { driver } = openTouchKeyboard();
     const { x, y } = driver.getKeyCenter('Space');
 
     driver.sendTouch('touchStart', { x, y });
@@ -139,7 +139,7 @@ describe('dragging on Space', () => {
 });
 
 test('touching the globe key leaves the Latin text in the field before the finger lifts', () => {
-  const { driver, field } = openKeyboard();
+  const { driver, field } = openTouchKeyboard();
   driver.typeText('sawat');
 
   driver.sendTouch('touchStart', driver.getKeyCenter('Next keyboard'));

@@ -1,5 +1,5 @@
 import type { TouchDriver } from '../../../dev/keyboard/touchDriver';
-import { openKeyboard } from '../../../test/support/openKeyboard';
+import { openTouchKeyboard } from '../../../test/support/touchFixture';
 
 const TABLET = { width: 820, idiom: 'tablet' } as const;
 
@@ -13,7 +13,7 @@ function getFirstKeyLabel(driver: TouchDriver) {
 
 describe('Shift', () => {
   test('lasts for one letter', () => {
-    const { driver } = openKeyboard();
+    const { driver } = openTouchKeyboard();
 
     tapKeys(driver, 'Shift', 'A');
 
@@ -21,7 +21,7 @@ describe('Shift', () => {
   });
 
   test('locks on a double tap', () => {
-    const { driver } = openKeyboard();
+    const { driver } = openTouchKeyboard();
 
     tapKeys(driver, 'Shift', 'Shift', 'A', 'B');
 
@@ -29,7 +29,7 @@ describe('Shift', () => {
   });
 
   test('unlocks on the next tap', () => {
-    const { driver } = openKeyboard();
+    const { driver } = openTouchKeyboard();
 
     tapKeys(driver, 'Shift', 'Shift', 'Shift');
 
@@ -37,7 +37,7 @@ describe('Shift', () => {
   });
 
   test('turns off on a slow second tap', () => {
-    const { driver, timers } = openKeyboard();
+    const { driver, timers } = openTouchKeyboard();
 
     driver.tapKey('Shift');
     timers.advanceTime(500);
@@ -47,7 +47,7 @@ describe('Shift', () => {
   });
 
   test("is locked by the tablet's Caps Lock key", () => {
-    const { driver, field } = openKeyboard({ environment: TABLET });
+    const { driver, field } = openTouchKeyboard({ environment: TABLET });
 
     tapKeys(driver, 'Caps lock', 'A', 'B');
 
@@ -60,7 +60,7 @@ describe('pages', () => {
     ['phone', {}],
     ['tablet', TABLET],
   ])('of the %s layout type letters, digits and symbols', (_name, environment) => {
-    const { driver, field } = openKeyboard({ environment });
+    const { driver, field } = openTouchKeyboard({ environment });
     driver.tapKey('English typing');
 
     driver.typeText('Pay ฿50 [OK] ๆฯ');
@@ -69,7 +69,7 @@ describe('pages', () => {
   });
 
   test('a digit leaves the 123 page showing', () => {
-    const { driver } = openKeyboard();
+    const { driver } = openTouchKeyboard();
 
     tapKeys(driver, 'Numbers', '5');
 
@@ -77,7 +77,7 @@ describe('pages', () => {
   });
 
   test.each(['Space', 'return', "'"])('%s returns to the letters', (label) => {
-    const { driver } = openKeyboard();
+    const { driver } = openTouchKeyboard();
 
     tapKeys(driver, 'Numbers', '5', label);
 
@@ -85,7 +85,7 @@ describe('pages', () => {
   });
 
   test('a numeric field stays on the 123 page', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
 
     field.focusNewField({ keyboardType: 'decimalPad' });
     tapKeys(driver, '5', 'Space');
@@ -94,7 +94,7 @@ describe('pages', () => {
   });
 
   test('each appearance starts on the lowercase letters', () => {
-    const { driver, reopenKeyboard } = openKeyboard();
+    const { driver, reopenKeyboard } = openTouchKeyboard();
     tapKeys(driver, 'Shift', 'Shift', 'Numbers');
 
     reopenKeyboard();
@@ -105,7 +105,7 @@ describe('pages', () => {
 
 describe('the Thai-digit toggle', () => {
   test('switches the digits that the keys type', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
 
     tapKeys(driver, 'Numbers', 'Thai digits', '๒', '๐', 'Thai digits', '2');
 
@@ -113,7 +113,7 @@ describe('the Thai-digit toggle', () => {
   });
 
   test('turns off in a numeric field', () => {
-    const { driver, field } = openKeyboard();
+    const { driver, field } = openTouchKeyboard();
     tapKeys(driver, 'Numbers', 'Thai digits');
 
     field.focusNewField({ keyboardType: 'numberPad' });
@@ -123,7 +123,7 @@ describe('the Thai-digit toggle', () => {
 });
 
 test('the EN key types without conversion', () => {
-  const { driver, field } = openKeyboard();
+  const { driver, field } = openTouchKeyboard();
 
   driver.tapKey('English typing');
   driver.typeText('khao ');
@@ -132,7 +132,7 @@ test('the EN key types without conversion', () => {
 });
 
 test('Tab inserts a tab', () => {
-  const { driver, field } = openKeyboard({ environment: TABLET });
+  const { driver, field } = openTouchKeyboard({ environment: TABLET });
 
   driver.tapKey('Tab');
 
@@ -141,7 +141,7 @@ test('Tab inserts a tab', () => {
 
 test('the dismiss key asks the system to hide the keyboard', () => {
   const onDismiss = jest.fn();
-  const { driver } = openKeyboard({ environment: TABLET, onDismiss });
+  const { driver } = openTouchKeyboard({ environment: TABLET, onDismiss });
 
   driver.tapKey('Hide keyboard');
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import type { TouchDriver } from '../../../dev/keyboard/touchDriver';
-import { openKeyboard } from '../../../test/support/openKeyboard';
+import { openTouchKeyboard } from '../../../test/support/touchFixture';
 
 /** Presses each key before releasing the previous one. */
 function typeWithRollover(driver: TouchDriver, labels: string[]) {
@@ -16,7 +16,7 @@ function typeWithRollover(driver: TouchDriver, labels: string[]) {
 }
 
 test('overlapping touches type every letter once, in order', () => {
-  const { driver, field } = openKeyboard();
+  const { driver, field } = openTouchKeyboard();
 
   typeWithRollover(driver, [...'sawatdee']);
 
@@ -24,7 +24,7 @@ test('overlapping touches type every letter once, in order', () => {
 });
 
 test('overlapping touches leave no preview or pressed key', () => {
-  const { driver } = openKeyboard();
+  const { driver } = openTouchKeyboard();
 
   typeWithRollover(driver, [...'sawatdee']);
 
@@ -32,7 +32,7 @@ test('overlapping touches leave no preview or pressed key', () => {
 });
 
 test('an overlapped Space is typed between its neighbours', () => {
-  const { driver, field, timers } = openKeyboard();
+  const { driver, field, timers } = openTouchKeyboard();
   driver.tapKey('English typing');
 
   typeWithRollover(driver, ['a', 'Space', 'b']);
@@ -47,7 +47,7 @@ test('letters follow the order of the presses, whatever the order of the release
 
   fc.assert(
     fc.property(releaseOrders, (releaseOrder) => {
-      const { driver, field } = openKeyboard();
+      const { driver, field } = openTouchKeyboard();
       const points = letters.map((letter) => driver.getKeyCenter(letter));
 
       points.forEach((point, touchId) => driver.sendTouch('touchStart', point, touchId));
@@ -60,7 +60,7 @@ test('letters follow the order of the presses, whatever the order of the release
 });
 
 test('a cancelled touch types nothing', () => {
-  const { driver, field } = openKeyboard();
+  const { driver, field } = openTouchKeyboard();
   const point = driver.getKeyCenter('k');
 
   driver.sendTouch('touchStart', point);
@@ -70,7 +70,7 @@ test('a cancelled touch types nothing', () => {
 });
 
 test('letters are capitals only while another finger holds Shift', () => {
-  const { driver, field } = openKeyboard();
+  const { driver, field } = openTouchKeyboard();
   const shiftPoint = driver.getKeyCenter('Shift');
   const [first, second, third] = [...'abc'].map((letter) => driver.getKeyCenter(letter));
 
@@ -84,7 +84,7 @@ test('letters are capitals only while another finger holds Shift', () => {
 });
 
 test('Shift released before the overlapping letter still capitalizes it', () => {
-  const { driver, field } = openKeyboard();
+  const { driver, field } = openTouchKeyboard();
 
   typeWithRollover(driver, ['Shift', 'a', 'b']);
 
@@ -92,7 +92,7 @@ test('Shift released before the overlapping letter still capitalizes it', () => 
 });
 
 test('another key stops a held Backspace', () => {
-  const { driver, field, timers } = openKeyboard();
+  const { driver, field, timers } = openTouchKeyboard();
   driver.typeText('abcd');
 
   driver.sendTouch('touchStart', driver.getKeyCenter('Delete'), 1);
@@ -103,7 +103,7 @@ test('another key stops a held Backspace', () => {
 });
 
 test('opening the grid stops a held Backspace', () => {
-  const { driver, field, timers } = openKeyboard();
+  const { driver, field, timers } = openTouchKeyboard();
   driver.typeText('khaox');
 
   driver.sendTouch('touchStart', driver.getKeyCenter('Delete'));
@@ -114,7 +114,7 @@ test('opening the grid stops a held Backspace', () => {
 });
 
 test('disappearing stops a held Backspace', () => {
-  const { driver, field, timers } = openKeyboard();
+  const { driver, field, timers } = openTouchKeyboard();
   field.setText('abcd');
 
   driver.sendTouch('touchStart', driver.getKeyCenter('Delete'));

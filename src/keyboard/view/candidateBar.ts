@@ -1,4 +1,5 @@
 import type { KeyboardText } from '../../i18n/keyboardText';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { InputSnapshot } from '../input/types';
 import type { KeyboardMetrics } from '../layout/metrics';
 import { insetFrame, splitFrame } from '../layout/regions';
@@ -7,7 +8,6 @@ import type { DisplayContext } from './displayContext';
 import { estimateTextWidth } from './textWidth';
 import type { CandidateBar, FramedTile, Tile } from './viewModel';
 
-const MIN_TOUCH_TARGET = 44;
 const LONG_PRESS_DURATION_MS = 400;
 const CANDIDATE_SPACING = 4;
 const FADE_WIDTH = 16;
@@ -62,8 +62,8 @@ function selectTrailingTile(
   }
   return {
     tile: createGridToggleTile(panel !== null, text),
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
   };
 }
 
@@ -113,7 +113,7 @@ export function createCandidateBar(
       frame: rowFrame,
       insetY: (region.height - tileHeight) / 2,
       spacing: showsSegments ? metrics.columnGap : CANDIDATE_SPACING,
-      minTileWidth: Math.max(tileHeight, MIN_TOUCH_TARGET),
+      minTileWidth: Math.max(tileHeight, MIN_TOUCH_SIZE),
       fadeWidth: FADE_WIDTH,
       tiles,
       focusedIndex: Math.max(

@@ -21,7 +21,7 @@ export function selectColorScheme(
   return preference === 'light' || preference === 'dark' ? preference : systemScheme;
 }
 
-/** The three looks that every other style varies. */
+/** The three styles that every other style extends. */
 function createBaseStyles(
   palette: KeyboardPalette,
   metrics: KeyboardMetrics,

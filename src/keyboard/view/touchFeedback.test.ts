@@ -1,8 +1,8 @@
-import { openKeyboard } from '../../../test/support/openKeyboard';
+import { openTouchKeyboard } from '../../../test/support/touchFixture';
 import type { KeyboardEnvironment } from '../events';
 
 function pressKey(label: string, environment: Partial<KeyboardEnvironment> = {}) {
-  const { driver } = openKeyboard({ environment });
+  const { driver } = openTouchKeyboard({ environment });
   driver.sendTouch('touchStart', driver.getKeyCenter(label));
   return driver.getViewModel();
 }

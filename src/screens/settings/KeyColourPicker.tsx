@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { getEdgeStyle } from '../../components/raisedStyle';
 import { useStrings } from '../../hooks/useStrings';
 import { useTheme } from '../../hooks/useTheme';
 import { KEY_COLOURS, type KeyColour } from '../../settings/settings';
 import { getKeyboardPalette } from '../../theme/keyboardPalettes';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { getEdgeStyle } from '../../components/raisedStyle';
 
 /** Eight 44-point targets do not fit across a phone, so they wrap as two groups of four. */
 const SWATCH_GROUPS = [KEY_COLOURS.slice(0, 4), KEY_COLOURS.slice(4)];

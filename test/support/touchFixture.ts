@@ -13,6 +13,6 @@ const lexicon = buildLexicon({
 });
 
 /** The whole keyboard with a three-word lexicon, driven by touches. */
-export function openKeyboard(options: Partial<HeadlessKeyboardOptions> = {}) {
+export function openTouchKeyboard(options: Partial<HeadlessKeyboardOptions> = {}) {
   return createHeadlessKeyboard({ lexicon, ...options });
 }
