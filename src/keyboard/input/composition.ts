@@ -12,6 +12,18 @@ export function getChangedSegments(run: Run, segments: readonly Segment[]): read
   return segments.slice(countUnchangedSegments(run, segments));
 }
 
+/** Readings that replace different earlier words can look the same in the bar. Keeps the best. */
+export function removeDuplicateLabels(
+  run: Run,
+  candidates: readonly Candidate[],
+  autoSpace: boolean,
+): Candidate[] {
+  const labels = candidates.map(({ segments }) =>
+    joinSegments(getChangedSegments(run, segments), autoSpace),
+  );
+  return candidates.filter((_, index) => labels.indexOf(labels[index]) === index);
+}
+
 /** True when `candidate` replaces committed Thai words without increasing their number. */
 function isFreeReconversion(run: Run, { segments }: Candidate): boolean {
   const replacedSegments = run.segments.slice(countUnchangedSegments(run, segments));
@@ -51,7 +63,7 @@ export function decodeComposition(
   const keptCount = isBestAllowed ? 1 : 0;
   const candidates = isAtLimit
     ? [...ranked.slice(0, keptCount), ...listEnglishAlternatives(input, ranked.slice(keptCount))]
-    : ranked;
+    : removeDuplicateLabels(run, ranked, settings.autoSpace);
   const spaceCommitsFirstCandidate = isBestAllowed && !completesLatinToken(token, buffer);
   return { buffer, run, token, candidates, spaceCommitsFirstCandidate };
 }
