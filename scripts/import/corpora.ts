@@ -5,6 +5,7 @@ import { gunzipSync } from 'node:zlib';
 import { tsvParseRows } from 'd3-dsv';
 
 import type { Genre } from '../data/bigramCounts';
+import { MarkerText } from '../data/vocabulary';
 import { DATA_DIRECTORY } from '../paths';
 
 const SENTENCES_DIRECTORY = path.join(DATA_DIRECTORY, 'sentences');
@@ -38,8 +39,11 @@ export function readCorpora(sourceDirectory: string): Record<Genre, string[]> {
   };
 }
 
-/** The words of each authored English sentence, without numbers or what follows an apostrophe. */
+/** The words and numbers of each authored English sentence, without what follows an apostrophe. */
 export function readEnglishSentences(): string[][] {
   const text = readFileSync(path.join(DATA_DIRECTORY, 'authored/english-sentences.txt'), 'utf8');
-  return text.split('\n').map((line) => line.match(/(?<![a-z'])[a-z]+/g) ?? []);
+  return text
+    .replace(/\d+/g, MarkerText.number)
+    .split('\n')
+    .map((line) => line.match(/<[a-z]+>|(?<![a-z'])[a-z]+/g) ?? []);
 }

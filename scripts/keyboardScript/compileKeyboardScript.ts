@@ -23,7 +23,6 @@ export async function compileKeyboardScript(): Promise<void> {
     // JavaScriptCore keeps the source in memory. Identifiers stay readable for profiling.
     minifySyntax: true,
     minifyWhitespace: true,
-    minifyWhitespace: true,
   });
   await writeFile(FALLBACK_LAYOUT_PATH, JSON.stringify(createFallbackLayout()));
 }

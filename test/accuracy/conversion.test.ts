@@ -32,6 +32,7 @@ const EXAMPLES_BY_CLASS = {
     'i can see you tomorrow': 'i can see you tomorrow ',
     "it's ok": "it's ok ",
     'meet me at 5pm': 'meet me at 5pm ',
+    '10am': '10am ',
   },
   'numbers as context': { jerkan5mong: 'เจอกัน5โมง', eek10natee: 'อีก10นาที' },
   'repetition and stretching': { makmak: 'มากๆ', nanachat: 'นานาชาติ', makkkk: 'มากกกก' },

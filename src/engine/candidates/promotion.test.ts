@@ -81,3 +81,15 @@ test('removing an entry restores the original order', () => {
 
   expect(listTexts(engine, 'khao')).toEqual(['เขา', 'ข้าว', 'เข่า']);
 });
+
+test('a learned phrase keeps its division into words inside a sentence', () => {
+  setPicks(engine, ['meekhaokin', 'มีข้าวกิน', 1]);
+
+  expect(decodeText(engine, 'meekhaokinmee')[0].segments).toHaveLength(4);
+});
+
+test('one pick of an unknown syllable does not displace an everyday word', () => {
+  setPicks(engine, ['mee', 'มีร์', 1]);
+
+  expect(listTexts(engine, 'mee')).toEqual(['มี', 'มีร์']);
+});

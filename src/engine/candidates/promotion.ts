@@ -2,14 +2,16 @@ import { getTransitionCost } from '../lexicon/bigrams';
 import { MarkerId } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
 import { getWordKind } from '../lexicon/words';
-import { createLearnedMatch } from '../search/derivedWords';
 import { appendWord, findWordAfter, type Hypothesis, type Model } from '../search/hypothesis';
+import { createLearnedMatch, restoreWordDivision } from '../search/learnedWords';
 import type { DecodeRequest, LearnedEntry } from '../types';
 
 type Promotion = Readonly<{ reading: Hypothesis; isFirst: boolean }>;
 
-/** A lexicon word picked only once may have been an exception, so it becomes candidate 2. */
+/** A word picked only once may have been an exception, so it becomes candidate 2. */
 const MIN_FIRST_POSITION_PICKS = 2;
+/** In letters. A phrase or name this long has no everyday homophone, so one pick is enough. */
+const MIN_PHRASE_LENGTH = 6;
 /** A phrase typed with spaces is matched over at most this many tokens. */
 const MAX_TOKEN_COUNT = 4;
 
@@ -46,10 +48,6 @@ function findPromotion(
   }
   const match = createLearnedMatch(lexicon, entry, start);
   const learnedReading = appendWord(model, previous, match, input);
-  // A decoded reading of the same text keeps a phrase's division into words.
-  const decodedReading = readings.find(
-    (reading) => reading.text === learnedReading.text && reading.match.wordId !== MarkerId.userWord,
-  );
 
   const previousId = previous.match.wordId;
   const followsItself = entry.thai.endsWith(lexicon.getWordText(previousId));
@@ -59,9 +57,10 @@ function findPromotion(
   const isOverridden =
     continuesEnglish || (!followsItself && isStrongBigram(lexicon, previousId, bestMatch.wordId));
   const isEstablished =
-    entry.picks >= MIN_FIRST_POSITION_PICKS || match.wordId === MarkerId.userWord;
+    entry.picks >= MIN_FIRST_POSITION_PICKS ||
+    (match.wordId === MarkerId.userWord && entry.roman.length >= MIN_PHRASE_LENGTH);
   return {
-    reading: { ...(decodedReading ?? learnedReading), cost: readings[0].cost },
+    reading: { ...restoreWordDivision(learnedReading, readings), cost: readings[0].cost },
     isFirst: isEstablished && !isOverridden,
   };
 }

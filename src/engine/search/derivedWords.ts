@@ -2,15 +2,14 @@ import { findEnglishWordId } from '../englishWords';
 import { MarkerId } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
 import { findThaiWordId } from '../lexicon/words';
-import type { LearnedEntry, Segment } from '../types';
-import { getExtensionCost, type Extension, type Hypothesis, type Model } from './hypothesis';
+import type { Segment } from '../types';
+import { getExtensionCost, type Extension, type Hypothesis } from './hypothesis';
 import { createWordMatch, listSyllableStarts, type WordMatch } from './wordMatch';
 
 /** At each offset, the hypotheses that a word starting there can follow, best first. */
 export type HypothesesByOffset = readonly (readonly Hypothesis[])[];
 
 const MAX_REPEATED_LENGTH = 12;
-const MAX_LEARNED_LENGTH = 24;
 
 const STRETCH_COST = 300;
 /** One extra letter is more often a spelling or a slip than emphasis. */
@@ -19,7 +18,6 @@ const MIN_STRETCH_LENGTH = 2;
 const STRETCHABLE_ENDING_PATTERN = /[ก-ฮะาๆ]$/;
 
 const RAW_LETTER_COST = 390;
-const LEARNED_SPELLING_COST = 200;
 
 /** ๆ, where the last letters repeat the previous Thai word or its last syllables. */
 export function listRepetitions(
@@ -62,7 +60,7 @@ export function listStretchedWords(
   const lastWordEnd = Math.min(runStart + 2, end - MIN_STRETCH_LENGTH);
   for (let wordEnd = runStart + 1; wordEnd <= lastWordEnd; wordEnd++) {
     for (const { previous, match: wordMatch, segment } of hypothesesByOffset[wordEnd]) {
-      if (previous === null || segment?.kind !== 'thai') {
+      if (previous === null || segment?.kind !== 'thai' || wordMatch.start >= runStart) {
         continue;
       }
       const ending = STRETCHABLE_ENDING_PATTERN.exec(segment.thai)?.[0] ?? '';
@@ -79,27 +77,6 @@ export function listStretchedWords(
 
 export function createRawMatch(start: number, end: number): WordMatch {
   return createWordMatch(MarkerId.rawText, start, (end - start) * RAW_LETTER_COST);
-}
-
-export function createLearnedMatch(
-  lexicon: Lexicon,
-  entry: LearnedEntry,
-  start: number,
-): WordMatch {
-  const wordId = findThaiWordId(lexicon, entry.thai) ?? MarkerId.userWord;
-  return createWordMatch(wordId, start, LEARNED_SPELLING_COST, entry.thai);
-}
-
-/** Learned words in the spelling that they were picked for, which the lexicon may lack. */
-export function listLearnedWords(model: Model, letters: string): WordMatch[] {
-  const matches: WordMatch[] = [];
-  const end = letters.length;
-  for (let start = Math.max(0, end - MAX_LEARNED_LENGTH); start < end - 2; start++) {
-    for (const entry of model.learned.findBySpelling(letters.slice(start))) {
-      matches.push(createLearnedMatch(model.lexicon, entry, start));
-    }
-  }
-  return matches;
 }
 
 export function createFixedMatch(lexicon: Lexicon, segment: Segment): WordMatch {

@@ -3,7 +3,6 @@ import { Slot } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/readLexicon';
 import {
   createRawMatch,
-  listLearnedWords,
   listRepetitions,
   listStretchedWords,
   type HypothesesByOffset,
@@ -16,6 +15,7 @@ import {
   type Hypothesis,
   type Model,
 } from './hypothesis';
+import { listLearnedHypotheses } from './learnedWords';
 import type { PrefixColumn } from './prefixColumn';
 import { listCompletions, listWholeWords, type WordMatch } from './wordMatch';
 
@@ -102,10 +102,7 @@ export function findWordEnds(
     }
   };
 
-  const matches = listWholeWords(lexicon, column).concat(
-    listLearnedWords(model, letters),
-    listCompletions(lexicon, column),
-  );
+  const matches = listWholeWords(lexicon, column).concat(listCompletions(lexicon, column));
   for (const match of matches) {
     const isEmbeddedEnglish = match.prefix?.slot === Slot.englishLetter && match.start > tokenStart;
     const latinJoinCost = isEmbeddedEnglish ? LATIN_JOIN_COST : 0;
@@ -119,6 +116,7 @@ export function findWordEnds(
   listStretchedWords(lexicon, hypothesesByOffset, letters, tokenStart).forEach(addExtension);
 
   const hypotheses = extensions.map((extension) => createHypothesis(model, extension, input));
+  hypotheses.push(...listLearnedHypotheses(model, hypothesesByOffset, hypotheses, column, input));
   const rawMatch = createRawMatch(tokenStart, input.length);
   hypotheses.push(appendWord(model, hypothesesByOffset[tokenStart][0], rawMatch, input));
   return rankHypotheses(hypotheses);
