@@ -92,10 +92,12 @@ export function createPronunciationEncoder(phonemes: readonly Phoneme[]): Encode
     const lettersBySyllable = alignThaiLetters(thai, syllables);
     const indexes = syllables.flatMap(({ onset, vowel, coda }, syllableIndex) => {
       const letters = lettersBySyllable[syllableIndex];
+      // People often type a doubled consonant once: ทำไม as `tamai`.
+      const codaLetters = syllables[syllableIndex + 1]?.onset === coda ? 'doubled' : letters.coda;
       const onsetIndex = findIndex('onset', onset, letters.onset);
       return ['', 'y', 'w'].includes(coda)
         ? [onsetIndex, findIndex('open', vowel + coda, letters.vowel)]
-        : [onsetIndex, findIndex('closed', vowel, ''), findIndex('coda', coda, letters.coda)];
+        : [onsetIndex, findIndex('closed', vowel, ''), findIndex('coda', coda, codaLetters)];
     });
     return indexes.every((index) => index !== undefined) ? indexes : null;
   };

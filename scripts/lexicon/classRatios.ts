@@ -8,10 +8,11 @@ import type { WeightedPair } from './languageModel';
 export const ENGLISH_SHARE = 0.05;
 export const RAW_TEXT_FREQUENCY = 2e-5;
 
-// The corpora leave out Latin lines, so the transitions to and from English are set here.
+// The corpora leave out Latin lines, so the transitions to and from English are set here. Each is
+// multiplied by a back-off weight, which is why one exceeds 1.
 const ENGLISH_AFTER_THAI = 1e-2;
 const COMMON_ENGLISH_AFTER_THAI = 5e-5;
-const ENGLISH_AT_START = 3e-3;
+const ENGLISH_AT_START = 2e-2;
 const ENGLISH_AFTER_ENGLISH = 3;
 const ENGLISH_AFTER_RAW = 0.3;
 const THAI_AFTER_COMMON_ENGLISH = 0.03;

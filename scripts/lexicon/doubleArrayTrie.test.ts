@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FIRST_LETTER_CODE } from '../../src/engine/lexicon/format';
 import { findLetterPath } from '../../src/engine/lexicon/trie';

@@ -25,6 +25,7 @@ const EXAMPLES_BY_CLASS = {
     pommykowjai: 'ผมไม่เข้าใจ',
     cowpatguy: 'ข้าวผัดไก่',
     aloymak: 'อร่อยมาก',
+    tamai: 'ทำไม',
   },
   'spelling by the Thai letters': { sawasdee: 'สวัสดี', sawaddee: 'สวัสดี', mhod: 'หมด' },
   English: {

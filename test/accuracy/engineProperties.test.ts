@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readLexiconFile } from '../../scripts/lexicon/lexiconFile';
 import { createEngine } from '../../src/engine/createEngine';

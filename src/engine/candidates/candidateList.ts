@@ -28,8 +28,8 @@ function hasEdits(reading: Hypothesis, bufferStart: number): boolean {
 }
 
 function removeDuplicates(readings: readonly Hypothesis[]): Hypothesis[] {
-  const texts = new Set<string>();
-  return readings.filter(({ text }) => !texts.has(text) && texts.add(text));
+  const texts = readings.map(({ text }) => text);
+  return readings.filter(({ text }, index) => texts.indexOf(text) === index);
 }
 
 /** Nearly any short input resembles an English word, so a likelier exact Thai reading stays second. */

@@ -29,15 +29,15 @@ export function endPhrase(lexicon: Lexicon, hypothesis: Hypothesis): Hypothesis 
   return { ...hypothesis, cost };
 }
 
-/** `fixedSegments` is sorted by offset. */
-function containsSegments(reading: Hypothesis, fixedSegments: readonly Segment[]): boolean {
-  let missingCount = fixedSegments.length;
-  for (let node: Hypothesis | null = reading; node && missingCount > 0; node = node.previous) {
-    if (isSameSegment(node.segment, fixedSegments[missingCount - 1])) {
-      missingCount--;
+/** The index of the last of the sorted `fixedSegments` that `reading` lacks, or -1. */
+function findLastConflict(reading: Hypothesis, fixedSegments: readonly Segment[]): number {
+  let index = fixedSegments.length - 1;
+  for (let node: Hypothesis | null = reading; node && index >= 0; node = node.previous) {
+    if (isSameSegment(node.segment, fixedSegments[index])) {
+      index--;
     }
   }
-  return missingCount === 0;
+  return index;
 }
 
 function listReadings(lexicon: Lexicon, lattice: Lattice): Hypothesis[] {
@@ -46,32 +46,43 @@ function listReadings(lexicon: Lexicon, lattice: Lattice): Hypothesis[] {
     .sort((first, second) => first.cost - second.cost);
 }
 
+/** One lattice for each attempt: with no fixed segment enforced, with some, and with all. */
+function createLattices(lexicon: Lexicon, leftContext: string): readonly Lattice[] {
+  const context = createContextHypothesis(lexicon, leftContext);
+  return [createLattice(context), createLattice(context), createLattice(context)];
+}
+
 /**
- * Fixing a segment invalidates every later column, yet the best reading usually contains it anyway.
- * So the search ignores fixed segments, and a second lattice enforces them only when it must.
+ * Enforcing a fixed segment invalidates every later column, yet the best reading usually contains it
+ * anyway. So segments are enforced only as far as the unconstrained reading conflicts with them.
  */
 export function createDecoder(model: Model): Decode {
   const { lexicon } = model;
   let leftContext = '';
-  let freeLattice = createLattice(createContextHypothesis(lexicon, leftContext));
-  let constrainedLattice = createLattice(createContextHypothesis(lexicon, leftContext));
+  let lattices = createLattices(lexicon, leftContext);
 
   return (request) => {
     if (request.leftContext !== leftContext) {
       leftContext = request.leftContext;
-      const context = createContextHypothesis(lexicon, leftContext);
-      freeLattice = createLattice(context);
-      constrainedLattice = createLattice(context);
+      lattices = createLattices(lexicon, leftContext);
     }
-    updateLattice(model, freeLattice, { ...request, fixedSegments: [] });
-    const freeReadings = listReadings(lexicon, freeLattice);
-    const readings = freeReadings.filter((reading) =>
-      containsSegments(reading, request.fixedSegments),
-    );
-    if (readings[0] === freeReadings[0]) {
-      return { readings, freeLattice };
+    const { fixedSegments } = request;
+    const searchLattice = (lattice: Lattice, enforcedCount: number): Hypothesis[] => {
+      updateLattice(model, lattice, request, fixedSegments.slice(0, enforcedCount));
+      return listReadings(lexicon, lattice);
+    };
+    const isConsistent = (reading: Hypothesis): boolean =>
+      findLastConflict(reading, fixedSegments) === -1;
+
+    const [freeLattice, partialLattice, fullLattice] = lattices;
+    let readings = searchLattice(freeLattice, 0);
+    const conflictIndex = findLastConflict(readings[0], fixedSegments);
+    if (conflictIndex !== -1) {
+      readings = searchLattice(partialLattice, conflictIndex + 1);
+      if (!isConsistent(readings[0])) {
+        readings = searchLattice(fullLattice, fixedSegments.length);
+      }
     }
-    updateLattice(model, constrainedLattice, request);
-    return { readings: listReadings(lexicon, constrainedLattice), freeLattice };
+    return { readings: readings.filter(isConsistent), freeLattice };
   };
 }

@@ -31,7 +31,7 @@ export type Lattice = Readonly<{
 
 /** Wide enough to keep a mistyped word beside the literal reading of the same letters. */
 const PREFIX_BEAM_WIDTH = 1000;
-const MAX_PREFIX_COUNT = 36;
+const MAX_PREFIX_COUNT = 32;
 const BEAM_SIZE: BeamSize = { width: PREFIX_BEAM_WIDTH, maxCount: MAX_PREFIX_COUNT };
 const MAX_PREDECESSOR_COUNT = 5;
 
@@ -50,7 +50,10 @@ export function createLattice(context: Hypothesis): Lattice {
   };
 }
 
-function listSteps({ input, boundaries, fixedSegments }: Required<DecodeRequest>): Step[] {
+function listSteps(
+  { input, boundaries }: Required<DecodeRequest>,
+  enforcedSegments: readonly Segment[],
+): Step[] {
   const steps = input
     .split('')
     .map((letter) => ({ letter, isAfterSpace: false, fixedSegment: null as Segment | null }));
@@ -59,7 +62,7 @@ function listSteps({ input, boundaries, fixedSegments }: Required<DecodeRequest>
       steps[boundary].isAfterSpace = true;
     }
   }
-  for (const segment of fixedSegments) {
+  for (const segment of enforcedSegments) {
     for (let offset = segment.start; offset < segment.end; offset++) {
       steps[offset].fixedSegment = segment;
     }
@@ -119,8 +122,9 @@ export function updateLattice(
   model: Model,
   lattice: Lattice,
   request: Required<DecodeRequest>,
+  enforcedSegments: readonly Segment[],
 ): void {
-  const steps = listSteps(request);
+  const steps = listSteps(request, enforcedSegments);
   const changedIndex = lattice.steps.findIndex(
     (step, index) =>
       index >= steps.length ||

@@ -36,7 +36,7 @@ export type BeamSize = Readonly<{ width: number; maxCount: number }>;
 const MAX_LETTER_COST = 500;
 
 const SPACE_IN_WORD_COST = 0;
-const SPACE_IN_SYLLABLE_COST = 900;
+const SPACE_IN_SYLLABLE_COST = 500;
 const SPACE_IN_EXPLICIT_SPELLING_COST = 200;
 
 // Extra costs in the order of `Slot`. An English word never contains a Space.
