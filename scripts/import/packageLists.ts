@@ -27,8 +27,8 @@ function convertToRoman(latinName: string): string {
 function writeWordList(tablePath: string, tier: number, pairs: readonly NamePair[]): void {
   const romansByThai = new Map<string, string[]>();
   for (const [thai, latin] of pairs) {
-    // Two-letter forms such as "US" would displace ordinary words.
-    if (THAI_WORD_PATTERN.test(thai) && convertToRoman(latin).length > 2) {
+    // "US" would displace ordinary words, and "7-Eleven" is another word without its digit.
+    if (THAI_WORD_PATTERN.test(thai) && convertToRoman(latin).length > 2 && !/\d/.test(latin)) {
       appendToGroup(romansByThai, thai, convertToRoman(latin));
     }
   }
