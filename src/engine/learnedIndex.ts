@@ -15,8 +15,8 @@ type EntryGroups = Map<string, readonly LearnedEntry[]>;
 
 const NO_ENTRIES: readonly LearnedEntry[] = [];
 
-function addToGroup(groups: EntryGroups, key: string, entry: LearnedEntry): void {
-  groups.set(key, groups.get(key)?.concat(entry) ?? [entry]);
+function addToGroup(groups: EntryGroups, key: string, entries: readonly LearnedEntry[]): void {
+  groups.set(key, groups.get(key)?.concat(entries) ?? entries);
 }
 
 function removeFromGroup(groups: EntryGroups, key: string, entry: LearnedEntry): void {
@@ -44,8 +44,10 @@ export function createLearnedIndex(normalizeRoman: NormalizeRoman): LearnedIndex
       }
     }
     for (const entry of entries.slice(keptCount)) {
-      addToGroup(entriesByRoman, entry.roman, entry);
-      addToGroup(entriesByRomanKey, entry.romanKey, entry);
+      // Most groups have one entry, so the two maps share its array.
+      const group = [entry];
+      addToGroup(entriesByRoman, entry.roman, group);
+      addToGroup(entriesByRomanKey, entry.romanKey, group);
     }
     indexedEntries = entries;
   }

@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 
-import { hasReadFailed, readRecord, writeRecord, type RecordFile } from '../storage/records';
+import {
+  hasReadFailed,
+  readRecord,
+  serializeRecord,
+  writeContents,
+  writeRecord,
+  type RecordFile,
+} from '../storage/records';
 import type { Clock, KeyboardFiles } from '../storage/services';
 import { adjustForClockRollback, applyDeletions, readDeletions } from './deletions';
 import { addPicks, LEARNED_WORDS_FILE, type LearnedWord, type WordPick } from './learnedWords';
@@ -116,10 +123,15 @@ export function createKeyboardLearning(
   }
 
   function save(): void {
-    if (!hasUnsavedChanges() || !writeRecord(privateFiles, LEARNED_WORDS_FILE, words)) {
+    if (!hasUnsavedChanges()) {
       return;
     }
-    const isMirrored = hasFullAccess && writeRecord(groupFiles, LEARNED_WORDS_FILE, words);
+    // Serialized once for both copies, because a full list takes over 1 MB as a string.
+    const contents = serializeRecord(LEARNED_WORDS_FILE, words);
+    if (!writeContents(privateFiles, LEARNED_WORDS_FILE, contents)) {
+      return;
+    }
+    const isMirrored = hasFullAccess && writeContents(groupFiles, LEARNED_WORDS_FILE, contents);
     const metadata = { revision: createId(), clearedAt, isMirrored };
     if (writeRecord(privateFiles, LEARNED_METADATA_FILE, metadata)) {
       loadedRevision = metadata.revision;

@@ -58,19 +58,27 @@ export function readRecord<Value>(files: FileStore, file: RecordFile<Value>): Re
   return loadRecord(file, () => files.readFile(file.fileName));
 }
 
-/** Returns false when the write failed; the previous contents are then intact. */
-export function writeRecord<Value>(
+/** Writes the result of `serializeRecord`. After a false result, the previous contents are intact. */
+export function writeContents<Value>(
   files: FileStore,
   file: RecordFile<Value>,
-  value: Value,
+  contents: string,
 ): boolean {
-  const contents = serializeRecord(file, value);
   try {
     files.writeFile(file.fileName, contents, { excludeFromBackup: file.excludeFromBackup });
     return true;
   } catch {
     return false;
   }
+}
+
+/** Returns false when the write failed. */
+export function writeRecord<Value>(
+  files: FileStore,
+  file: RecordFile<Value>,
+  value: Value,
+): boolean {
+  return writeContents(files, file, serializeRecord(file, value));
 }
 
 /** True when the file may hold good data that a later read or a later build can use. */
