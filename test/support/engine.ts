@@ -2,14 +2,14 @@ import { createEngine } from '../../src/engine/createEngine';
 import type { DecodeRequest, Engine } from '../../src/engine/types';
 import { buildLexicon } from './lexicon';
 
-export const BAR_OPTIONS = { limit: 5, englishGuess: true };
+const BAR_OPTIONS = { limit: 5, englishGuess: true };
 
 export function buildEngine(fixture: Parameters<typeof buildLexicon>[0]) {
   return createEngine(buildLexicon(fixture));
 }
 
 /** The request for `typed`, in which a space is the Space key and the last token is the buffer. */
-export function parseTypedText(typed: string): DecodeRequest {
+function parseTypedText(typed: string): DecodeRequest {
   const boundaries = [...typed.matchAll(/ /g)].map((match, spaceCount) => match.index - spaceCount);
   return { input: typed.replaceAll(' ', ''), boundaries, bufferStart: boundaries.at(-1) ?? 0 };
 }
