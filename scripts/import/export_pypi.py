@@ -17,7 +17,6 @@ import tltk
 
 LIST_NAMES = [
     "words_th.txt",
-    "syllables_th.txt",
     "tnc_freq.txt",
     "ttc_freq.txt",
     "th_en_transliteration_v1.4.tsv",

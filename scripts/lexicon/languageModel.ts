@@ -36,7 +36,7 @@ const DISCOUNTS = [0.8, 1.2, 1.5];
 const MIN_BACKOFF_WEIGHT = 0.12;
 /** The same for the first word: people convert single words as well as whole messages. */
 const MIN_START_BACKOFF_WEIGHT = 0.18;
-/** For that reason too, the input can end after any word. */
+/** For that reason too, this is added after each word that has ever ended a phrase. */
 const MIN_END_PROBABILITY = 0.04;
 
 /** Weight of formal text in a word's frequency. The rest counts the word's contexts in the corpora. */
@@ -48,7 +48,11 @@ const USER_WORD_FREQUENCY = 3e-5;
 
 function weighPairs(words: readonly Word[], bigramCounts: readonly BigramCount[]): WeightedPair[] {
   const idByText = new Map<string, number>();
-  words.forEach((word, wordId) => word.kind !== 'syllable' && idByText.set(word.text, wordId));
+  words.forEach((word, wordId) => {
+    if (word.kind !== 'syllable') {
+      idByText.set(word.text, wordId);
+    }
+  });
   const pairs: WeightedPair[] = [];
   for (const bigram of bigramCounts) {
     const previousId = idByText.get(bigram.prevThai);

@@ -77,6 +77,7 @@ export function findEnglishCorrection(lexicon: Lexicon, letters: string): Englis
     for (let index = englishBucketStart[bucket]; index < end; index++) {
       const wordId = englishBucketWord[index];
       const typoBudget = bestCost - wordCost[wordId];
+      // Negated so that NaN, from a damaged bucket offset, also ends the loop.
       if (!(typoBudget > minTypoCost)) {
         break;
       }

@@ -38,6 +38,9 @@ function isGuessSecond(
   readings: readonly Hypothesis[],
   bufferStart: number,
 ): boolean {
+  if (getBufferKind(readings[0], bufferStart) === 'raw') {
+    return true;
+  }
   const secondThai = readings.find(
     (reading, index) => index > 0 && getBufferKind(reading, bufferStart) === 'thai',
   );

@@ -59,3 +59,12 @@ test('englishGuess off removes the guess', () => {
 test('a loanword is offered in both scripts', () => {
   expect(listTexts(engine, 'cake')).toEqual(['เค้ก', 'cake']);
 });
+
+test('the correction is second whenever a near tie keeps the letters as typed', () => {
+  const nearTieEngine = buildEngine({
+    entries: [{ roman: 'freind', thai: 'เฟรนด์', frequency: 2e-6 }],
+    englishWords: [{ word: 'friend', frequency: 0.01 }],
+  });
+
+  expect(listTexts(nearTieEngine, 'freind')).toEqual(['freind', 'friend', 'เฟรนด์']);
+});
